@@ -1,0 +1,1 @@
+"""Neural translation models: installation, ONNX conversion and decoding."""

@@ -1,0 +1,1 @@
+"""The status route for load balancers and operators."""

@@ -1,0 +1,5 @@
+"""`POST /ocr`."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["ocr"])

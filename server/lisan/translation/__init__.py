@@ -1,0 +1,1 @@
+"""The translation routes and the text pipeline around the models."""

@@ -1,0 +1,5 @@
+"""`WS /translate/live`."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

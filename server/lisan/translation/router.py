@@ -1,0 +1,43 @@
+"""The HTTP translation routes."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Depends
+from starlette.requests import HTTPConnection
+
+from lisan.translation.schemas import (
+    BatchTranslateRequest,
+    BatchTranslateResponse,
+    LanguagesResponse,
+    TranslateRequest,
+    TranslateResponse,
+)
+from lisan.translation.service import TranslationService
+
+router = APIRouter(tags=["translation"])
+
+
+async def get_translation_service(connection: HTTPConnection) -> TranslationService:
+    service: TranslationService = connection.app.state.translation_service
+    return service
+
+
+TranslationServiceDep = Annotated[TranslationService, Depends(get_translation_service)]
+
+
+@router.post("/translate")
+async def translate_text(request: TranslateRequest, service: TranslationServiceDep) -> TranslateResponse:
+    """Translate one text. If `detect` finds the target language, the text is translated into `source`."""
+    return await service.translate_text(request)
+
+
+@router.post("/translate/batch")
+async def translate_batch(request: BatchTranslateRequest, service: TranslationServiceDep) -> BatchTranslateResponse:
+    """Translate the text blocks of one image. The response names the direction that was used."""
+    return await service.translate_batch(request)
+
+
+@router.get("/languages")
+def list_languages(service: TranslationServiceDep) -> LanguagesResponse:
+    """List the language codes that this server can translate from and to."""
+    return service.list_languages()

@@ -1,0 +1,70 @@
+"""The translation use cases: choose a direction, then run the pipeline off the event loop."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
+from lisan.engine.service import TranslationEngine
+from lisan.languages import ENGLISH
+from lisan.resources import Resources
+from lisan.translation.detection import detect_language, detect_language_in_pair
+from lisan.translation.pipeline import translate_texts
+from lisan.translation.schemas import (
+    BatchTranslateRequest,
+    BatchTranslateResponse,
+    LanguagesResponse,
+    TranslateRequest,
+    TranslateResponse,
+    Translation,
+)
+
+
+class TranslationService:
+    def __init__(self, resources: Resources) -> None:
+        self._engine = TranslationEngine(resources)
+        self._executor = ThreadPoolExecutor(resources.settings.translation_thread_count, "translation")
+
+    async def translate_text(self, request: TranslateRequest) -> TranslateResponse:
+        return await asyncio.wrap_future(self._executor.submit(self._translate_text, request))
+
+    async def translate_batch(self, request: BatchTranslateRequest) -> BatchTranslateResponse:
+        return await asyncio.wrap_future(self._executor.submit(self._translate_batch, request))
+
+    def list_languages(self) -> LanguagesResponse:
+        models = self._engine.list_available_models()
+        return LanguagesResponse(
+            sources=sorted({ENGLISH, *(model.source for model in models)}),
+            targets=sorted({ENGLISH, *(model.target for model in models)}),
+        )
+
+    def close(self) -> None:
+        self._executor.shutdown(cancel_futures=True)
+
+    def _translate_text(self, request: TranslateRequest) -> TranslateResponse:
+        detected = detect_language(request.text, request.source, request.target) if request.detect else None
+        source = detected or request.source
+        target = request.source if source == request.target else request.target
+        (translation,) = translate_texts([request.text], source, target, self._engine.translate_sentences)
+        return TranslateResponse(
+            translated_text=translation.translated_text, glossary_id=translation.glossary_id, detected_lang=detected
+        )
+
+    def _translate_batch(self, request: BatchTranslateRequest) -> BatchTranslateResponse:
+        source, target = request.source, request.target
+        languages: dict[str, str | None] = {}
+        if request.detect:
+            languages = {text: detect_language_in_pair(text, source, target) for text in request.texts}
+            if _count_characters(languages, target) > _count_characters(languages, source):
+                source, target = target, source
+
+        foreign_texts = [text for text in request.texts if languages.get(text) != target]
+        results = translate_texts(foreign_texts, source, target, self._engine.translate_sentences)
+        translations = dict(zip(foreign_texts, results, strict=True))
+        return BatchTranslateResponse(
+            source=source,
+            target=target,
+            translations=[translations.get(text) or Translation(translated_text=text) for text in request.texts],
+        )
+
+
+def _count_characters(languages_by_text: dict[str, str | None], language: str) -> int:
+    return sum(len(text) for text, text_language in languages_by_text.items() if text_language == language)
