@@ -5,10 +5,11 @@ import psycopg
 from redis import RedisError
 
 from dev.databases import create_database
+from dev.fake_rate_feed import create_dev_resources
 from dev.settings import DevSettings
 from lisan.cli import cli
 from lisan.database import migrate_database
-from lisan.resources import Resources, create_resources
+from lisan.resources import Resources
 
 
 @cli.command("prepare-database")
@@ -32,4 +33,4 @@ def check_redis(resources: Resources) -> None:
         raise click.ClickException(f"Redis does not answer. Start it, or set REDIS_URL.\n{error}") from None
 
 
-cli(obj=create_resources(DevSettings()))
+cli(obj=create_dev_resources(DevSettings()))

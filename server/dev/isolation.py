@@ -11,12 +11,15 @@ from pydantic import PostgresDsn
 from redis import Redis
 
 from dev.databases import create_database, drop_database, replace_database_name
-from dev.settings import DevSettings
+from dev.settings import FAKE_RATES_FEED_URL, DevSettings
 from lisan.database import create_database_engine, migrate_database
 from lisan.engine.catalog import CatalogModel
 from lisan.engine.installer import install_model
 from lisan.resources import Resources, create_resources
 from lisan.settings import Settings
+
+# Requests are still counted in Redis, so benchmarks include that cost.
+UNREACHABLE_RATE_LIMIT = 10**9
 
 
 @contextmanager
@@ -40,6 +43,10 @@ def create_isolated_settings() -> Iterator[Settings]:
                 redis_prefix=name,
                 data_directory=Path(directory),
                 model_source=defaults.model_source if Path(defaults.model_source).is_dir() else directory,
+                rates_feed_url=FAKE_RATES_FEED_URL,
+                smtp=None,
+                install_requests_per_minute=UNREACHABLE_RATE_LIMIT,
+                address_requests_per_minute=UNREACHABLE_RATE_LIMIT,
             )
     finally:
         drop_database(database_url)

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import PostgresDsn, RedisDsn
+from pydantic import HttpUrl, PostgresDsn, RedisDsn
 
 from lisan.engine.catalog import CATALOG
 from lisan.settings import Settings
@@ -11,6 +11,8 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 # An optional directory beside the checkout, with a model mirror in models/ and evaluation sets in eval/.
 SHARED_DIRECTORY = SERVER_DIRECTORY.parent.parent / "shared"
 MODEL_MIRROR_DIRECTORY = SHARED_DIRECTORY / "models"
+# Never requested: it selects the fake feed.
+FAKE_RATES_FEED_URL = HttpUrl("http://fake-feed.invalid")
 
 
 class DevSettings(Settings):
@@ -19,3 +21,4 @@ class DevSettings(Settings):
     redis_prefix: str = "lisan_dev"
     data_directory: Path = SERVER_DIRECTORY / "var"
     model_source: str = str(MODEL_MIRROR_DIRECTORY) if MODEL_MIRROR_DIRECTORY.is_dir() else CATALOG.base_url
+    rates_feed_url: HttpUrl = FAKE_RATES_FEED_URL

@@ -7,18 +7,26 @@ from contextlib import closing
 import click
 import uvicorn
 
+from dev.fake_rate_feed import FakeRateFeed
 from dev.isolation import create_isolated_settings, install_local_model
 from lisan.app import create_app
 from lisan.engine.catalog import list_language_models
+from lisan.packs.service import build_pack, list_buildable_languages
+from lisan.rates.service import refresh_snapshot
 from lisan.resources import Resources, create_resources
 
 INSTALLED_LANGUAGES = ["tr", "sv", "fa", "hi"]
+PACK_LANGUAGES = ["en", "sv"]
 
 
 def seed_server(resources: Resources) -> None:
     for language in INSTALLED_LANGUAGES:
         for model in list_language_models(language):
             install_local_model(model, resources)
+    for language in list_buildable_languages(resources):
+        if language in PACK_LANGUAGES:
+            build_pack(resources, language)
+    refresh_snapshot(resources.database, FakeRateFeed())
 
 
 @click.command()

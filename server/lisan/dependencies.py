@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
 from lisan.errors import InvalidInstallIdError
+from lisan.rate_limiter import RateLimiter
 from lisan.resources import Resources
 
 _install_id_header = APIKeyHeader(
@@ -36,8 +37,13 @@ def open_session(resources: ResourcesDep) -> Iterator[Session]:
 SessionDep = Annotated[Session, Depends(open_session)]
 
 
-async def require_install_id(header_value: Annotated[str | None, Depends(_install_id_header)]) -> UUID:
+async def admit_client(
+    connection: HTTPConnection, header_value: Annotated[str | None, Depends(_install_id_header)]
+) -> None:
+    """Require an install ID, and count the request against the rate limits."""
     try:
-        return UUID(header_value or "")
+        install_id = UUID(header_value or "")
     except ValueError:
         raise InvalidInstallIdError("the X-Install-Id header must hold a UUID") from None
+    rate_limiter: RateLimiter = connection.app.state.rate_limiter
+    await rate_limiter.check_request(install_id, connection.client.host if connection.client else "")

@@ -11,6 +11,8 @@ from sqlalchemy import Engine
 from lisan.database import create_database_engine
 from lisan.engine.source import ModelSource, create_model_source
 from lisan.engine.store import ModelStore
+from lisan.packs.store import PackStore
+from lisan.rates.feed import HttpRateFeed, RateFeed
 from lisan.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1
@@ -24,6 +26,8 @@ class Resources:
     celery: Celery
     model_source: ModelSource
     model_store: ModelStore
+    pack_store: PackStore
+    rate_feed: RateFeed
 
     def close(self) -> None:
         self.celery.close()
@@ -45,12 +49,16 @@ def create_resources(settings: Settings) -> Resources:
         celery=_create_celery(settings),
         model_source=create_model_source(settings.model_source),
         model_store=ModelStore(settings.data_directory / "models"),
+        pack_store=PackStore(settings.data_directory / "packs"),
+        rate_feed=HttpRateFeed(settings.rates_feed_url, settings.rates_feed_key),
     )
 
 
 def _create_celery(settings: Settings) -> Celery:
     celery = Celery("lisan", broker=str(settings.redis_url), set_as_current=False)
     celery.conf.update(
+        beat_schedule={},
+        beat_schedule_filename=str(settings.data_directory / "beat-schedule"),
         broker_transport_options={"global_keyprefix": f"{settings.redis_prefix}:celery:"},
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,

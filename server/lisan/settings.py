@@ -2,15 +2,30 @@
 
 import os
 from pathlib import Path
+from typing import Literal
 
-from pydantic import PositiveInt, PostgresDsn, RedisDsn
+from pydantic import BaseModel, EmailStr, HttpUrl, PositiveInt, PostgresDsn, RedisDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from lisan.engine.catalog import CATALOG
 
 
+class SmtpSettings(BaseModel):
+    """The SMTP server and the addresses for mail to the operator: SMTP_HOST, SMTP_PORT and so on."""
+
+    host: str
+    port: PositiveInt = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str = ""
+    password: SecretStr = SecretStr("")
+    sender: EmailStr
+    recipient: EmailStr
+
+
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True)
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, env_nested_delimiter="_", env_nested_max_split=1, hide_input_in_errors=True
+    )
 
     database_url: PostgresDsn
     redis_url: RedisDsn
@@ -28,3 +43,13 @@ class Settings(BaseSettings):
     """The number of images that one process recognizes at a time."""
     tessdata_prefix: Path | None = None
     """The directory of Tesseract's language data, if it is not the system's."""
+
+    rates_feed_url: HttpUrl
+    """The base address of a feed in the format of Frankfurter v2, without `/v2/rates`."""
+    rates_feed_key: SecretStr | None = None
+    """Sent to the feed as a bearer token."""
+    smtp: SmtpSettings | None = None
+
+    install_requests_per_minute: PositiveInt = 1_200
+    address_requests_per_minute: PositiveInt = 12_000
+    """Hotels and mobile carriers put many phones behind one address."""

@@ -1,0 +1,1 @@
+"""Offline packs: reproducible archives of the models, their records and their routes."""

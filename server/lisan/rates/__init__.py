@@ -1,0 +1,1 @@
+"""Exchange rates: the feed, the stored snapshots, the refresh job and `GET /rates`."""
