@@ -1,6 +1,8 @@
 """Errors of the translation routes."""
 
-from lisan.errors import InvalidRequestError
+from http import HTTPStatus
+
+from lisan.errors import InvalidRequestError, LisanError
 
 
 class BlankTextError(InvalidRequestError):
@@ -17,3 +19,13 @@ class TooManyTextsError(InvalidRequestError):
 
 class IdenticalLanguagesError(InvalidRequestError):
     code = "identical_languages"
+
+
+class MessageTooLargeError(LisanError):
+    code = "message_too_large"
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class IdleTimeoutError(LisanError):
+    code = "idle_timeout"
+    status_code = HTTPStatus.REQUEST_TIMEOUT

@@ -2,9 +2,10 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 from starlette.requests import HTTPConnection
 
+from lisan.cancellation import cancel_on_disconnect
 from lisan.translation.schemas import (
     BatchTranslateRequest,
     BatchTranslateResponse,
@@ -26,15 +27,17 @@ TranslationServiceDep = Annotated[TranslationService, Depends(get_translation_se
 
 
 @router.post("/translate")
-async def translate_text(request: TranslateRequest, service: TranslationServiceDep) -> TranslateResponse:
+async def translate_text(body: TranslateRequest, request: Request, service: TranslationServiceDep) -> TranslateResponse:
     """Translate one text. If `detect` finds the target language, the text is translated into `source`."""
-    return await service.translate_text(request)
+    return await cancel_on_disconnect(request, service.translate_text(body))
 
 
 @router.post("/translate/batch")
-async def translate_batch(request: BatchTranslateRequest, service: TranslationServiceDep) -> BatchTranslateResponse:
+async def translate_batch(
+    body: BatchTranslateRequest, request: Request, service: TranslationServiceDep
+) -> BatchTranslateResponse:
     """Translate the text blocks of one image. The response names the direction that was used."""
-    return await service.translate_batch(request)
+    return await cancel_on_disconnect(request, service.translate_batch(body))
 
 
 @router.get("/languages")

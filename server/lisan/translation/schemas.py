@@ -1,8 +1,9 @@
 """Requests and responses of the translation routes. A validator's `LisanError` keeps its own code."""
 
-from typing import Self
+from typing import Annotated, Self
+from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator, model_validator
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator, model_validator
 
 from lisan.languages import parse_language_code
 from lisan.schemas import CamelCaseModel
@@ -11,6 +12,14 @@ from lisan.translation.errors import BlankTextError, IdenticalLanguagesError, Te
 MAX_TEXT_LENGTH = 5_000
 MAX_BATCH_TEXT_COUNT = 500
 MAX_BATCH_LENGTH = 20_000
+
+
+def _remove_lone_surrogates(text: str) -> str:
+    return text.encode(errors="ignore").decode()
+
+
+# An input field's length limit can cut an emoji in half, and the remaining surrogate has no UTF-8 encoding.
+WellFormedText = Annotated[str, AfterValidator(_remove_lone_surrogates)]
 
 
 class LanguagePairRequest(CamelCaseModel):
@@ -30,7 +39,9 @@ class LanguagePairRequest(CamelCaseModel):
 
 
 class TranslateRequest(LanguagePairRequest):
-    text: str = Field(description=f"At most {MAX_TEXT_LENGTH} characters.", examples=["Where is the station?"])
+    text: WellFormedText = Field(
+        description=f"At most {MAX_TEXT_LENGTH} characters.", examples=["Where is the station?"]
+    )
     detect: bool = False
 
     @field_validator("text")
@@ -41,7 +52,7 @@ class TranslateRequest(LanguagePairRequest):
 
 
 class BatchTranslateRequest(LanguagePairRequest):
-    texts: list[str] = Field(
+    texts: list[WellFormedText] = Field(
         description=f"At most {MAX_BATCH_TEXT_COUNT} texts, with at most {MAX_BATCH_LENGTH} characters in total."
     )
     detect: bool = False
@@ -68,6 +79,27 @@ class BatchTranslateResponse(CamelCaseModel):
     source: str
     target: str
     translations: list[Translation]
+
+
+class LiveHandshake(CamelCaseModel):
+    install_id: UUID
+
+
+class LiveEnvelope(CamelCaseModel):
+    """The field of a live message that its reply repeats. The other fields form a `TranslateRequest`."""
+
+    sequence_number: int
+
+
+class LiveTranslation(LiveEnvelope):
+    translated_text: str
+
+
+class LiveError(CamelCaseModel):
+    sequence_number: int | None
+    """None if the error concerns the connection, which then closes."""
+    code: str
+    message: str
 
 
 class LanguagesResponse(CamelCaseModel):

@@ -1,9 +1,12 @@
 """The translation use cases: choose a direction, then run the pipeline off the event loop."""
 
 import asyncio
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Callable
+from functools import partial
+from typing import TypeVar
 
 from lisan.engine.service import TranslationEngine
+from lisan.executor import BoundedExecutor, OverloadedError
 from lisan.languages import ENGLISH
 from lisan.resources import Resources
 from lisan.translation.detection import detect_language, detect_language_in_pair
@@ -17,17 +20,33 @@ from lisan.translation.schemas import (
     Translation,
 )
 
+Result = TypeVar("Result")
+
+MAX_SHORT_REQUEST_LENGTH = 300
+# A full queue takes a few seconds to drain, which is well within the app's timeout.
+MAX_PENDING_SHORT_REQUESTS_PER_THREAD = 64
+MAX_PENDING_LONG_REQUESTS_PER_THREAD = 8
+TIMEOUT_SECONDS = 30
+
 
 class TranslationService:
+    """Long requests have their own low-priority threads, so a document never delays someone's short sentence."""
+
     def __init__(self, resources: Resources) -> None:
         self._engine = TranslationEngine(resources)
-        self._executor = ThreadPoolExecutor(resources.settings.translation_thread_count, "translation")
+        thread_count = resources.settings.translation_thread_count
+        self._short_executor = BoundedExecutor(
+            thread_count, thread_count * MAX_PENDING_SHORT_REQUESTS_PER_THREAD, "short translation"
+        )
+        self._long_executor = BoundedExecutor(
+            thread_count, thread_count * MAX_PENDING_LONG_REQUESTS_PER_THREAD, "long translation", is_low_priority=True
+        )
 
     async def translate_text(self, request: TranslateRequest) -> TranslateResponse:
-        return await asyncio.wrap_future(self._executor.submit(self._translate_text, request))
+        return await self._run_in_executor(partial(self._translate_text, request), len(request.text))
 
     async def translate_batch(self, request: BatchTranslateRequest) -> BatchTranslateResponse:
-        return await asyncio.wrap_future(self._executor.submit(self._translate_batch, request))
+        return await self._run_in_executor(partial(self._translate_batch, request), sum(map(len, request.texts)))
 
     def list_languages(self) -> LanguagesResponse:
         models = self._engine.list_available_models()
@@ -37,7 +56,16 @@ class TranslationService:
         )
 
     def close(self) -> None:
-        self._executor.shutdown(cancel_futures=True)
+        self._short_executor.close()
+        self._long_executor.close()
+
+    async def _run_in_executor(self, function: Callable[[], Result], character_count: int) -> Result:
+        executor = self._short_executor if character_count <= MAX_SHORT_REQUEST_LENGTH else self._long_executor
+        try:
+            async with asyncio.timeout(TIMEOUT_SECONDS):
+                return await executor.run(function)
+        except TimeoutError:
+            raise OverloadedError(f"the translation did not finish within {TIMEOUT_SECONDS} seconds") from None
 
     def _translate_text(self, request: TranslateRequest) -> TranslateResponse:
         detected = detect_language(request.text, request.source, request.target) if request.detect else None
