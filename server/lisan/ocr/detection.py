@@ -1,0 +1,27 @@
+"""Detection of text lines, in any script."""
+
+import math
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from lisan.ocr.geometry import Rectangle, resize_pixels
+from lisan.ocr.models import load_detector
+
+# The detector's time and memory are proportional to its input's area.
+INPUT_PIXEL_COUNT = 700_000
+INPUT_SIDE_MULTIPLE = 32
+MAX_SCALE = 1.5
+
+
+def detect_lines(pixels: MatLike) -> list[Rectangle]:
+    """Return the area of each line. Its reading direction is not known yet."""
+    size = np.array(pixels.shape[1::-1])
+    scale = min(MAX_SCALE, math.sqrt(INPUT_PIXEL_COUNT / size.prod()))
+    input_size = np.maximum(1, np.round(size * scale / INPUT_SIDE_MULTIPLE)).astype(int) * INPUT_SIDE_MULTIPLE
+    quadrilaterals = load_detector()(resize_pixels(pixels, *input_size)).boxes
+    if quadrilaterals is None:
+        return []
+    rotated_boxes = (cv2.minAreaRect((corners * size / input_size).astype(np.float32)) for corners in quadrilaterals)
+    return [Rectangle(x, y, width, height, angle) for (x, y), (width, height), angle in rotated_boxes]
