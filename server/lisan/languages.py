@@ -15,6 +15,7 @@ class Language(CamelCaseModel):
     name: str
     script: str
     """The ISO 15924 code of the language's usual script."""
+    is_popular: bool
 
 
 LANGUAGES = {

@@ -1,34 +1,28 @@
 """Language detection, biased towards the language pair that the user selected."""
 
-from lingua import Language, LanguageDetectorBuilder
+from lisan.languages import ENGLISH, LANGUAGES
+from lisan.translation.language_evidence import LanguageEvidence
 
-from lisan.languages import LANGUAGES
+# A language must make up a difference in prior with its margin in `LanguageEvidence.compare_languages`.
+POPULAR_LANGUAGE_PRIOR = 1.5
+ENGLISH_PRIOR = 3.0
+TARGET_PRIOR = 6.0
+SOURCE_PRIOR = 6.25
+# "Pasta" is a little more frequent in Turkish, where it means cake, but it is valid English too.
+VALID_SOURCE_PRIOR = 7.5
+# The number of best n-gram matches that compete with the selected pair.
+CANDIDATE_COUNT = 6
 
-# A language outside the selected pair must be this many times as probable to win.
-SELECTED_PAIR_WEIGHT = 8
-# Within a pair, a smaller share of the probability counts as undecided.
-MIN_PAIR_CONFIDENCE = 0.75
-
-_CODES = {
-    language: code for language in Language.all() if (code := language.iso_code_639_1.name.lower()) in LANGUAGES
-} | {Language.CHINESE: "zh-Hans"}
-_detector = LanguageDetectorBuilder.from_languages(*_CODES).build()
+_DEFAULT_PRIORS = {code: POPULAR_LANGUAGE_PRIOR if language.is_popular else 0 for code, language in LANGUAGES.items()}
 
 
 def detect_language(text: str, source: str, target: str) -> str:
     """Return the most probable language of `text`, or `source` if there is no evidence."""
-    scores = {source: 0.0, target: 0.0} | _compute_probabilities(text)
-    scores[source] *= SELECTED_PAIR_WEIGHT
-    scores[target] *= SELECTED_PAIR_WEIGHT
-    return max(scores, key=lambda code: scores[code])
-
-
-def detect_language_in_pair(text: str, source: str, target: str) -> str | None:
-    """Return `source` or `target`, or None if `text` could be either."""
-    probabilities = _compute_probabilities(text)
-    total = probabilities.get(source, 0) + probabilities.get(target, 0)
-    return next((code for code in (source, target) if probabilities.get(code, 0) > total * MIN_PAIR_CONFIDENCE), None)
-
-
-def _compute_probabilities(text: str) -> dict[str, float]:
-    return {_CODES[result.language]: result.value for result in _detector.compute_language_confidence_values(text)}
+    evidence = LanguageEvidence(text)
+    source_prior = VALID_SOURCE_PRIOR if evidence.has_only_common_words(source) else SOURCE_PRIOR
+    priors = _DEFAULT_PRIORS | {ENGLISH: ENGLISH_PRIOR, target: TARGET_PRIOR, source: source_prior}
+    best_language = source
+    for language in [target, *evidence.rank_languages()[:CANDIDATE_COUNT]]:
+        if evidence.compare_languages(language, best_language) > priors[best_language] - priors[language]:
+            best_language = language
+    return best_language

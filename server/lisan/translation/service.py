@@ -9,7 +9,9 @@ from lisan.engine.service import TranslationEngine
 from lisan.executor import BoundedExecutor, OverloadedError
 from lisan.languages import ENGLISH
 from lisan.resources import Resources
-from lisan.translation.detection import detect_language, detect_language_in_pair
+from lisan.translation.batch_plan import BatchPlan, plan_batch
+from lisan.translation.detection import detect_language
+from lisan.translation.language_evidence import load_detection_models
 from lisan.translation.pipeline import translate_texts
 from lisan.translation.schemas import (
     BatchTranslateRequest,
@@ -34,6 +36,7 @@ class TranslationService:
 
     def __init__(self, resources: Resources) -> None:
         self._engine = TranslationEngine(resources)
+        load_detection_models()
         thread_count = resources.settings.translation_thread_count
         self._short_executor = BoundedExecutor(
             thread_count, thread_count * MAX_PENDING_SHORT_REQUESTS_PER_THREAD, "short translation"
@@ -77,22 +80,14 @@ class TranslationService:
         )
 
     def _translate_batch(self, request: BatchTranslateRequest) -> BatchTranslateResponse:
-        source, target = request.source, request.target
-        languages: dict[str, str | None] = {}
+        plan = BatchPlan(request.source, request.target, request.texts)
         if request.detect:
-            languages = {text: detect_language_in_pair(text, source, target) for text in request.texts}
-            if _count_characters(languages, target) > _count_characters(languages, source):
-                source, target = target, source
+            plan = plan_batch(request.texts, request.source, request.target)
 
-        foreign_texts = [text for text in request.texts if languages.get(text) != target]
-        results = translate_texts(foreign_texts, source, target, self._engine.translate_sentences)
-        translations = dict(zip(foreign_texts, results, strict=True))
+        results = translate_texts(plan.texts, plan.source, plan.target, self._engine.translate_sentences)
+        translations = dict(zip(plan.texts, results, strict=True))
         return BatchTranslateResponse(
-            source=source,
-            target=target,
+            source=plan.source,
+            target=plan.target,
             translations=[translations.get(text) or Translation(translated_text=text) for text in request.texts],
         )
-
-
-def _count_characters(languages_by_text: dict[str, str | None], language: str) -> int:
-    return sum(len(text) for text, text_language in languages_by_text.items() if text_language == language)
