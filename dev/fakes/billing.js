@@ -1,0 +1,5 @@
+// SKELETON
+export const BILLING_CONTROLS = {};
+export function createFakeBilling() {
+  return {};
+}

@@ -1,0 +1,5 @@
+// SKELETON
+export const CAMERA_CONTROLS = {};
+export function createFakeCamera() {
+  return {};
+}

@@ -1,0 +1,5 @@
+// SKELETON
+export const SPEECH_RECOGNIZER_CONTROLS = {};
+export function createFakeSpeechRecognizer() {
+  return {};
+}

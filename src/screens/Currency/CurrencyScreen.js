@@ -1,0 +1,4 @@
+// SKELETON
+export function CurrencyScreen() {
+  return null;
+}
