@@ -1,39 +1,68 @@
 """Translation of whole texts, through English, with a function that translates sentences."""
 
-import textwrap
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 
-import regex
-
-from lisan.languages import ENGLISH
+from lisan.languages import ENGLISH, TURKISH
+from lisan.text.glossary import find_dish_by_english_name
+from lisan.text.layout import split_layout
+from lisan.text.menu_items import translate_item
+from lisan.text.menu_lines import translate_line
+from lisan.text.model_step import SentenceTranslator, translate_with_model
+from lisan.text.normalization import normalize_text
+from lisan.text.phrasebook import translate_phrase
+from lisan.text.rules import RULES, get_pattern
+from lisan.text.segment import Segment, create_segments, expand_pending, list_pending_texts
+from lisan.text.sentences import split_sentences
 from lisan.translation.schemas import Translation
-
-SentenceTranslator = Callable[[Sequence[str], str, str], list[str]]
-
-MAX_SENTENCE_LENGTH = 400
-_SENTENCE_BOUNDARY = regex.compile(r"(?<=\p{Sentence_Terminal})\s+(?!\p{Ll})")
 
 
 def translate_texts(
     texts: Sequence[str], source: str, target: str, translate_sentences: SentenceTranslator
 ) -> list[Translation]:
-    """Translate `texts` and keep their line breaks. All sentences reach each model in one call."""
-    layouts = [[_split_sentences(line) for line in text.split("\n")] for text in texts]
-    sentences = [sentence for lines in layouts for line in lines for sentence in line]
-    outputs = sentences
-    for step_source, step_target in [(source, ENGLISH), (ENGLISH, target)]:
-        if step_source != step_target:
-            outputs = translate_sentences(outputs, step_source, step_target)
-    translations = {
-        sentence: output if sentence.startswith("-") else output.lstrip("- ")
-        for sentence, output in zip(sentences, outputs, strict=True)
-    }
-    return [
-        Translation(translated_text="\n".join(" ".join(translations[sentence] for sentence in line) for line in lines))
-        for lines in layouts
-    ]
+    """Translate `texts` and keep their layout. `translate_sentences` is called only if a sentence needs a model."""
+    if ENGLISH not in (source, target):
+        pivots = translate_texts(texts, source, ENGLISH, translate_sentences)
+        results = translate_texts([pivot.translated_text for pivot in pivots], ENGLISH, target, translate_sentences)
+        return [
+            Translation(translated_text=result.translated_text, glossary_id=pivot.glossary_id or result.glossary_id)
+            for pivot, result in zip(pivots, results, strict=True)
+        ]
+    documents = [_segment_text(text, source, target) for text in texts]
+    sentences = [sentence for segments in documents for sentence in list_pending_texts(segments)]
+    outputs = translate_with_model(sentences, source, target, translate_sentences)
+    return [_join_segments(segments, outputs) for segments in documents]
 
 
-def _split_sentences(line: str) -> list[str]:
-    sentences = _SENTENCE_BOUNDARY.split(line)
-    return [part for sentence in sentences for part in textwrap.wrap(sentence, MAX_SENTENCE_LENGTH)]
+def _segment_text(text: str, source: str, target: str) -> list[Segment]:
+    """Split `text`, and translate the segments that the phrasebook or the glossary knows."""
+    segments = split_layout(normalize_text(text), source)
+    # An entry can span several sentences, so lookup runs both before and after sentence splitting.
+    segments = expand_pending(segments, lambda line: _find_translation(line, source, target))
+    segments = expand_pending(segments, lambda line: _split_line(line, source, target))
+    segments = expand_pending(segments, lambda sentence: _find_translation(sentence, source, target))
+    return expand_pending(segments, translate_line) if source == TURKISH else segments
+
+
+def _find_translation(text: str, source: str, target: str) -> list[Segment] | None:
+    if phrase := translate_phrase(text, source, target):
+        return [Segment(phrase)]
+    if source == TURKISH:
+        return translate_item(text)
+    if target == TURKISH and get_pattern("plainName").match(text) and (dish := find_dish_by_english_name(text)):
+        return [Segment(dish.turkish, glossary_id=dish.id)]
+    return None
+
+
+def _split_line(line: str, source: str, target: str) -> list[Segment]:
+    separator = Segment("" if target in RULES.unspaced_languages else " ")
+    sentences = split_sentences(line, source)
+    return [segment for sentence in sentences for segment in (separator, *create_segments(sentence))][1:]
+
+
+def _join_segments(segments: list[Segment], outputs: dict[str, str]) -> Translation:
+    glossary_ids = [segment.glossary_id for segment in segments if segment.glossary_id]
+    is_one_entry = len(glossary_ids) == 1 and not list_pending_texts(segments)
+    return Translation(
+        translated_text="".join(outputs[segment.text] if segment.is_pending else segment.text for segment in segments),
+        glossary_id=glossary_ids[0] if is_one_entry else None,
+    )

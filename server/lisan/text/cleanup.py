@@ -1,0 +1,42 @@
+"""Removal of what a model adds to its output: decoder loops and the dashes of subtitles."""
+
+import regex
+
+from lisan.text.rules import RULES, get_pattern
+from lisan.text.spelling import create_match_key, fold_text
+
+
+def remove_loops(output: str, source_sentence: str) -> str:
+    """Reduce repeated words to one occurrence, unless the source repeats words too or the language doubles them."""
+    folded = _fold_case(output)
+    for loop in reversed(list(get_pattern("repetition").finditer(folded))):
+        unit = loop[1] or loop[2]
+        if _count_repeats(loop) > _get_max_repeat_count(loop, source_sentence):
+            output = output[: loop.start() + len(unit)] + get_pattern("loopRemainder").sub("", output[loop.end() :])
+    return output
+
+
+def remove_added_dashes(output: str, source_sentence: str, language: str) -> str:
+    if not get_pattern("leadingDash").match(source_sentence):
+        output = get_pattern("leadingDash").sub("", output)
+    if get_pattern("dash").search(source_sentence):
+        return output
+    output = get_pattern("dialogueDash").sub("", output)
+    # In these languages a dash replaces the verb "to be".
+    return output if language in RULES.copula_dash_languages else get_pattern("innerDash").sub(", ", output)
+
+
+def _get_max_repeat_count(loop: regex.Match[str], source_sentence: str) -> int:
+    source_loops = get_pattern("repetition").finditer(_fold_case(source_sentence))
+    is_whole_output = create_match_key(loop[0]) == create_match_key(loop.string)
+    # Inside a longer sentence, a doubled word is usually grammar: "had had", "yavaş yavaş".
+    can_be_doubled = loop[1] in RULES.reduplicated_words or not is_whole_output
+    return max(2 if can_be_doubled else 1, *map(_count_repeats, source_loops), 1)
+
+
+def _count_repeats(loop: regex.Match[str]) -> int:
+    return loop[0].count(loop[1] or loop[2])
+
+
+def _fold_case(text: str) -> str:
+    return fold_text(text).lower()

@@ -1,0 +1,69 @@
+"""English names for a glossary entry with its modifiers, such as "Ev yapımı kaşarlı köfte"."""
+
+from collections.abc import Iterator
+from typing import NamedTuple
+
+from lisan.languages import ENGLISH
+from lisan.text.casing import capitalize_first, lower_english_initial
+from lisan.text.glossary import GlossaryEntry, find_glossary_entry
+from lisan.text.rules import get_pattern
+from lisan.text.segment import Segment
+
+MAX_TERM_WORD_COUNT = 4
+MAX_ITEM_WORD_COUNT = 8
+
+
+class Term(NamedTuple):
+    """A glossary entry, and its span in a text."""
+
+    entry: GlossaryEntry
+    start: int
+    end: int
+
+
+def translate_item(text: str) -> list[Segment] | None:
+    """Translate an entry, alone or with modifiers, and keep the punctuation around it. Return None for other text."""
+    core = get_pattern("phraseCore").search(text)
+    if not core:
+        return None
+    prefix, suffix = text[: core.start()], text[core.end() :]
+    if entry := find_glossary_entry(core[0]):
+        return [Segment(prefix + entry.english + suffix, glossary_id=entry.id)]
+    # A modifier can change what a dish contains, so the dish's glossary ID does not apply.
+    name = _compose_name(core[0], is_sentence=bool(suffix))
+    return [Segment(prefix + name + suffix)] if name else None
+
+
+def find_terms(text: str) -> Iterator[Term]:
+    """Yield the glossary entries in `text` from left to right, the longest at each word."""
+    for run in get_pattern("wordRun").finditer(text):
+        words = run[0].split(" ")
+        index, start = 0, run.start()
+        while index < len(words):
+            for word_count in range(min(MAX_TERM_WORD_COUNT, len(words) - index), 0, -1):
+                candidate = " ".join(words[index : index + word_count])
+                if entry := find_glossary_entry(candidate):
+                    yield Term(entry, start, start + len(candidate))
+                    break
+            index += word_count
+            start += len(candidate) + 1
+
+
+def _compose_name(text: str, is_sentence: bool) -> str | None:
+    if text.count(" ") >= MAX_ITEM_WORD_COUNT:
+        return None
+    terms = list(find_terms(text))
+    if " ".join(text[term.start : term.end] for term in terms) != text:
+        return None
+    names = [lower_english_initial(term.entry.english) for term in terms]
+    adjectives = [name for name in names if get_pattern("englishAdjective").match(name)]
+    complements = [name for name in names if get_pattern("englishComplement").match(name)]
+    nouns = [name for name in names if name not in adjectives + complements]
+    # In a sentence, a modifier after the noun is its predicate: "Çorba tuzlu." means that the soup is salty.
+    if len(nouns) != 1 or (is_sentence and nouns[0] != names[-1]):
+        return None
+    name = " ".join(adjectives + nouns)
+    for complement in complements:
+        continues_list = complement.startswith("with ") and " with " in name
+        name += " " + (complement.replace("with", "and", 1) if continues_list else complement)
+    return capitalize_first(name, ENGLISH)

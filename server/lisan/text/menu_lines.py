@@ -1,0 +1,96 @@
+"""Glossary matching in the lines of Turkish menus, signs and receipts: prices, portions, lists and headings."""
+
+from lisan.languages import ENGLISH
+from lisan.text.casing import capitalize_first, lower_english_initial
+from lisan.text.glossary import find_glossary_entry
+from lisan.text.menu_items import translate_item
+from lisan.text.rules import RULES, get_pattern
+from lisan.text.segment import Segment, expand_pending, list_pending_texts, split_at_matches
+from lisan.text.spelling import fold_text
+
+MAX_LINE_LENGTH = 200
+MAX_UNKNOWN_ITEM_WORD_COUNT = 3
+
+
+def translate_line(line: str) -> list[Segment] | None:
+    """Return `line` with the parts that the glossary knows in English, or None if the model needs the whole line."""
+    if len(line) > MAX_LINE_LENGTH:
+        return None
+    if segments := translate_item(line):
+        return segments
+    fields = _split_at_pattern(line, "fieldSeparator")
+    segments = expand_pending(fields, _translate_field)
+    if segments == fields or _is_prose(fields, segments):
+        return None
+    first, *others = (segment for segment in segments if segment.text)
+    return [first if first.is_pending else first._replace(text=capitalize_first(first.text, ENGLISH)), *others]
+
+
+def _is_prose(fields: list[Segment], segments: list[Segment]) -> bool:
+    """Return whether the line begins with a long unknown field, which a later field probably continues."""
+    first_field = list_pending_texts(fields)[0]
+    return first_field in list_pending_texts(segments) and _count_words(first_field) > MAX_UNKNOWN_ITEM_WORD_COUNT
+
+
+def _translate_field(field: str) -> list[Segment] | None:
+    return _translate_part(field) or _translate_list(field) or _translate_outer_clauses(field)
+
+
+def _translate_list(field: str) -> list[Segment] | None:
+    """Translate items between separators. At least half of them must be known."""
+    parts = _split_at_pattern(field, "listSeparator")
+    segments = expand_pending(_translate_separators(parts), _translate_quantified_item)
+    items, unknown_items = list_pending_texts(parts), list_pending_texts(segments)
+    if len(unknown_items) * 2 > len(items):
+        return None
+    if any(_count_words(item) > MAX_UNKNOWN_ITEM_WORD_COUNT for item in unknown_items):
+        return None
+    # The verb of a Turkish sentence comes last: "Fındık, ceviz, badem içerir" is no list.
+    if items[-1] in unknown_items and (_count_words(items[-1]) > 1 or len(items) == 2):
+        return None
+    return segments
+
+
+def _translate_quantified_item(item: str) -> list[Segment] | None:
+    if segments := _translate_part(item):
+        return segments
+    segments = expand_pending(_translate_separators(_split_at_pattern(item, "quantity")), _translate_part)
+    return None if list_pending_texts(segments) else segments
+
+
+def _translate_outer_clauses(sentence: str) -> list[Segment] | None:
+    """Translate a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?"."""
+    separators = list(get_pattern("clauseSeparator").finditer(fold_text(sentence)))
+    if separators and _is_set_expression(sentence[: separators[0].start()]):
+        return expand_pending(split_at_matches(sentence, separators[:1]), _translate_field)
+    if separators and _is_set_expression(sentence[separators[-1].end() :]):
+        return expand_pending(split_at_matches(sentence, separators[-1:]), _translate_field)
+    return None
+
+
+def _is_set_expression(clause: str) -> bool:
+    return _count_words(clause) > 1 and find_glossary_entry(clause) is not None
+
+
+def _translate_part(part: str) -> list[Segment] | None:
+    segments = translate_item(part)
+    if segments and part[0].islower():
+        return [segment._replace(text=lower_english_initial(segment.text)) for segment in segments]
+    return segments
+
+
+def _translate_separators(segments: list[Segment]) -> list[Segment]:
+    """Translate the conjunctions and portion words in the finished segments."""
+
+    def translate_words(text: str) -> str:
+        return get_pattern("letters").sub(lambda word: RULES.menu_words.get(fold_text(word[0]), word[0]), text)
+
+    return [segment if segment.is_pending else Segment(translate_words(segment.text)) for segment in segments]
+
+
+def _split_at_pattern(text: str, pattern_name: str) -> list[Segment]:
+    return split_at_matches(text, get_pattern(pattern_name).finditer(fold_text(text)))
+
+
+def _count_words(text: str) -> int:
+    return len(get_pattern("letters").findall(get_pattern("quantity").sub(" ", fold_text(text))))

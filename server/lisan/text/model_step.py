@@ -1,0 +1,63 @@
+"""The steps immediately before and after the model, for sentences that no phrasebook or glossary entry answers."""
+
+from collections.abc import Callable, Iterable, Sequence
+from typing import NamedTuple
+
+from lisan.languages import TURKISH
+from lisan.text.casing import capitalize_first, recase_sentence
+from lisan.text.cleanup import remove_added_dashes, remove_loops
+from lisan.text.diacritics import restore_diacritics
+from lisan.text.placeholders import Placeholders
+from lisan.text.rewrites import apply_rewrites, mask_dish_names
+from lisan.text.rules import get_pattern, has_letters
+
+SentenceTranslator = Callable[[Sequence[str], str, str], list[str]]
+
+
+class ModelInput(NamedTuple):
+    sentence: str
+    masked: str
+    revealed: str
+    """`masked`, with its prices and phone numbers readable."""
+    placeholders: Placeholders
+
+
+def translate_with_model(
+    sentences: Iterable[str], source: str, target: str, translate_sentences: SentenceTranslator
+) -> dict[str, str]:
+    """Return the translation of each sentence. One whose price or phone number was altered is retried masked."""
+
+    def run_model(texts: Iterable[str]) -> dict[str, str]:
+        outputs = {text: text for text in texts}
+        if pending := [text for text in outputs if has_letters(get_pattern("protectedToken").sub("", text))]:
+            outputs.update(zip(pending, translate_sentences(pending, source, target), strict=True))
+        return {text: _clean_output(output, text, target) for text, output in outputs.items()}
+
+    inputs = [_prepare_input(sentence, source, target) for sentence in dict.fromkeys(sentences)]
+    outputs = run_model(item.revealed for item in inputs)
+    failures = [item for item in inputs if not item.placeholders.has_revealed_tokens(outputs[item.revealed])]
+    retries = run_model(item.masked for item in failures)
+    return {
+        item.sentence: _finish_output(outputs[item.revealed], item, target, is_revealed=True) for item in inputs
+    } | {item.sentence: _finish_output(retries[item.masked], item, target, is_revealed=False) for item in failures}
+
+
+def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
+    placeholders = Placeholders()
+    masked = placeholders.mask_tokens(sentence)
+    if source == TURKISH:
+        masked = mask_dish_names(recase_sentence(restore_diacritics(masked), source), placeholders)
+    else:
+        masked = recase_sentence(masked, source)
+    masked = apply_rewrites(masked, source, target, placeholders)
+    return ModelInput(sentence, masked, placeholders.reveal_tokens(masked), placeholders)
+
+
+def _clean_output(output: str, model_input: str, target: str) -> str:
+    return remove_loops(remove_added_dashes(output, model_input, target), model_input).strip() or model_input
+
+
+def _finish_output(output: str, item: ModelInput, target: str, is_revealed: bool) -> str:
+    restored = item.placeholders.restore_values(output, target, is_revealed)
+    needs_capital = item.sentence[0].isupper() and not get_pattern("protectedToken").match(restored)
+    return capitalize_first(restored, target) if needs_capital else restored

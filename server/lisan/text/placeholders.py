@@ -1,0 +1,69 @@
+"""Placeholders for the parts of a sentence that a model must not alter. The models copy `X1`, `X2`, … reliably."""
+
+from collections import Counter
+
+import regex
+
+from lisan.languages import TURKISH
+from lisan.text.rules import RULES, compile_pattern, get_pattern
+
+# A suffix would break a link, so it moves to this Turkish word for "address".
+ADDRESS_TERM = "adresi"
+
+
+class Placeholders:
+    """The values that the placeholders of one sentence stand for."""
+
+    def __init__(self) -> None:
+        self._values: dict[str, str] = {}
+        self._tokens: dict[str, str] = {}
+
+    def add_value(self, value: str) -> str:
+        """Return a new placeholder, which `restore_values` replaces with `value`."""
+        placeholder = f"X{len(self._values) + 1}"
+        self._values[placeholder] = value
+        return placeholder
+
+    def mask_tokens(self, sentence: str) -> str:
+        """Replace the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`."""
+        masked = get_pattern("protectedToken").sub(lambda token: self.add_value(token[0]), sentence)
+        self._tokens = {key: value for key, value in self._values.items() if get_pattern("readableToken").match(value)}
+        return masked
+
+    def reveal_tokens(self, masked: str) -> str:
+        """Put back the prices and phone numbers, because a model words a sentence better when it can read them."""
+        return get_pattern("placeholder").sub(lambda match: self._tokens.get(match[1], match[1]) + match[2], masked)
+
+    def has_revealed_tokens(self, output: str) -> bool:
+        """Return whether `output` has each revealed token exactly as often as the source."""
+        if not self._tokens:
+            return True
+        counts = Counter(get_pattern("protectedToken").findall(output))
+        return all(counts[token] == count for token, count in Counter(self._tokens.values()).items())
+
+    def restore_values(self, output: str, language: str, is_revealed: bool) -> str:
+        """Put each value into `output` once: a repeated placeholder is dropped, and a lost one is appended."""
+        remaining = {key: value for key, value in self._values.items() if not (is_revealed and key in self._tokens)}
+
+        def restore_value(match: regex.Match[str]) -> str:
+            if match[1] not in remaining:
+                return "" if match[1] in self._values else match[0]
+            value = remaining.pop(match[1])
+            return _attach_turkish_suffix(value, match[2]) if language == TURKISH else value + match[2]
+
+        restored = get_pattern("placeholder").sub(restore_value, output)
+        return " ".join([*restored.split(), *remaining.values()])
+
+
+def _attach_turkish_suffix(value: str, suffix: str) -> str:
+    """Attach the `suffix` (with its apostrophe) that the model gave to the placeholder of `value`."""
+    if not suffix:
+        return value
+    if value in RULES.turkish_terms:
+        forms = RULES.turkish_terms[value].items()
+        return next(
+            (form for case, form in forms if compile_pattern(RULES.turkish_suffixes[case]).match(suffix)), value
+        )
+    if get_pattern("address").match(value):
+        return f"{value} {_attach_turkish_suffix(ADDRESS_TERM, suffix)}"
+    return value + suffix

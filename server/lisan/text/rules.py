@@ -1,0 +1,68 @@
+"""The word lists and patterns of `text_rules.json`, which the app reads too."""
+
+from functools import cache
+
+import regex
+
+from lisan.data_files import PACKAGE_DATA_DIRECTORY
+from lisan.schemas import CamelCaseModel
+
+WordLists = dict[str, frozenset[str]]
+"""Words by language code. Those under `default` apply to every language."""
+
+
+class RewriteRule(CamelCaseModel):
+    """Replaces `pattern` in a sentence that matches `requires` and does not match `unless`."""
+
+    pattern: str
+    replacement: str
+    is_term: bool = False
+    """Whether `replacement` is a Turkish term that bypasses the model."""
+    requires: str | None = None
+    unless: str | None = None
+
+
+class TextRules(CamelCaseModel):
+    fragments: dict[str, str]
+    patterns: dict[str, str]
+    max_sentence_length: dict[str, int]
+    unspaced_languages: frozenset[str]
+    dotless_i_languages: frozenset[str]
+    copula_dash_languages: frozenset[str]
+    ordinal_dot_languages: frozenset[str]
+    abbreviations: WordLists
+    acronyms: WordLists
+    emphasized_words: WordLists
+    question_patterns: dict[str, str]
+    menu_words: dict[str, str]
+    distinct_words: frozenset[str]
+    reduplicated_words: frozenset[str]
+    rewrites: dict[str, list[RewriteRule]]
+    turkish_harmony: dict[str, str]
+    turkish_suffixes: dict[str, str]
+    turkish_terms: dict[str, dict[str, str]]
+
+
+RULES = TextRules.model_validate_json((PACKAGE_DATA_DIRECTORY / "text_rules.json").read_bytes())
+
+
+@cache
+def compile_pattern(source: str) -> regex.Pattern[str]:
+    """Compile `source`, in which `<name>` stands for the fragment of that name."""
+    return regex.compile(_expand_fragments(source))
+
+
+def get_pattern(name: str) -> regex.Pattern[str]:
+    return compile_pattern(RULES.patterns[name])
+
+
+def is_listed(word: str, word_lists: WordLists, language: str) -> bool:
+    return word in word_lists["default"] or word in word_lists.get(language, ())
+
+
+def has_letters(text: str) -> bool:
+    return get_pattern("letter").search(text) is not None
+
+
+def _expand_fragments(source: str) -> str:
+    return regex.sub(r"<([A-Za-z]+)>", lambda match: _expand_fragments(RULES.fragments[match[1]]), source)

@@ -1,0 +1,42 @@
+"""Comparison of spellings that differ in case, punctuation or Turkish letters."""
+
+import string
+
+import regex
+
+TURKISH_LETTERS = frozenset("çğıöşüÇĞİÖŞÜ")
+
+_FOLDED_LETTERS = str.maketrans(
+    "çğıöşüâîûÇĞİÖŞÜÂÎÛ’" + string.ascii_uppercase, "cgiosuaiucgiosuaiu'" + string.ascii_lowercase
+)
+_NON_ALPHANUMERIC = regex.compile(r"[^\p{L}\p{M}\p{N}]+")
+
+
+def fold_text(text: str) -> str:
+    """Replace each letter of the Turkish and English alphabets with its lower-case ASCII letter. Indexes stay valid."""
+    return text.translate(_FOLDED_LETTERS)
+
+
+def remove_punctuation(text: str) -> str:
+    """Return only the letters and digits of `text`."""
+    return _NON_ALPHANUMERIC.sub("", text)
+
+
+def create_match_key(text: str) -> str:
+    return remove_punctuation(fold_text(text).lower())
+
+
+def is_spelling_of(typed: str, spelling: str) -> bool:
+    """Return whether `spelling` has each Turkish letter of `typed`. Both must have the same match key."""
+    return all(
+        letter not in TURKISH_LETTERS or to_turkish_lower_case(letter) == to_turkish_lower_case(expected)
+        for letter, expected in zip(remove_punctuation(typed), remove_punctuation(spelling), strict=False)
+    )
+
+
+def to_turkish_lower_case(text: str) -> str:
+    return text.replace("I", "ı").replace("İ", "i").lower()
+
+
+def to_turkish_upper_case(text: str) -> str:
+    return text.replace("i", "İ").upper()
