@@ -2,7 +2,9 @@
 
 import signal
 import sys
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
+from functools import partial
 
 import click
 import uvicorn
@@ -15,18 +17,18 @@ from lisan.packs.service import build_pack, list_buildable_languages
 from lisan.rates.service import refresh_snapshot
 from lisan.resources import Resources, create_resources
 
-INSTALLED_LANGUAGES = ["tr", "sv", "fa", "hi"]
-PACK_LANGUAGES = ["en", "sv"]
+INSTALLED_MODELS = [model for language in ("tr", "sv", "fa", "hi") for model in list_language_models(language)]
+PACK_LANGUAGES = {"en", "sv"}
 
 
 def seed_server(resources: Resources) -> None:
-    for language in INSTALLED_LANGUAGES:
-        for model in list_language_models(language):
-            install_local_model(model, resources)
-    for language in list_buildable_languages(resources):
-        if language in PACK_LANGUAGES:
-            build_pack(resources, language)
+    """Store the fake rates, and the models and packs that need no download."""
     refresh_snapshot(resources.database, FakeRateFeed())
+    # Most of the time goes to zlib and hashlib, which release the GIL.
+    with ThreadPoolExecutor() as executor:
+        list(executor.map(partial(install_local_model, resources=resources), INSTALLED_MODELS))
+        pack_languages = PACK_LANGUAGES.intersection(list_buildable_languages(resources))
+        list(executor.map(partial(build_pack, resources), pack_languages))
 
 
 @click.command()

@@ -13,6 +13,7 @@ from lisan.errors import ImageTooLargeError, RequestTooLargeError
 from lisan.health.router import router as health_router
 from lisan.middleware import BodyLimit, BodyLimitMiddleware, UnexpectedErrorMiddleware
 from lisan.ocr.router import router as ocr_router
+from lisan.ocr.service import MAX_IMAGE_BYTES
 from lisan.packs.router import router as packs_router
 from lisan.rate_limiter import RateLimiter
 from lisan.rates.router import router as rates_router
@@ -24,8 +25,8 @@ from lisan.translation.service import TranslationService
 
 # The largest batch fits even if JSON escapes each of its characters as a 12-byte surrogate pair.
 JSON_BODY_LIMIT = BodyLimit(256 * 1024, RequestTooLargeError)
-# A 10 MB image, and the multipart framing around it.
-IMAGE_BODY_LIMIT = BodyLimit((10 * 1024 + 64) * 1024, ImageTooLargeError)
+# The largest image, and the multipart framing around it.
+IMAGE_BODY_LIMIT = BodyLimit(MAX_IMAGE_BYTES + 64 * 1024, ImageTooLargeError)
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:

@@ -26,9 +26,13 @@ def create_database_engine(database_url: str) -> Engine:
     )
 
 
-def migrate_database(engine: Engine) -> None:
-    """Apply every pending Alembic migration."""
+def create_migration_config(engine: Engine) -> Config:
     config = Config()
     config.set_main_option("script_location", "lisan:migrations")
     config.attributes["engine"] = engine
-    command.upgrade(config, "head")
+    return config
+
+
+def migrate_database(engine: Engine) -> None:
+    """Apply every pending Alembic migration."""
+    command.upgrade(create_migration_config(engine), "head")

@@ -37,6 +37,8 @@ def add_error_handlers(app: FastAPI) -> None:
         # FastAPI wraps an error that is raised while it reads the body, such as that of the body limit.
         if isinstance(error.__cause__, LisanError):
             return convert_error_to_response(error.__cause__)
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return convert_error_to_response(InvalidRequestError("the request body cannot be parsed"))
         code = HTTPStatus(error.status_code).name.lower()
         return _create_error_response(error.status_code, code, error.detail, error.headers)
 

@@ -3,11 +3,14 @@
 import logging
 import traceback
 from collections.abc import Mapping
+from contextlib import suppress
 from dataclasses import dataclass
 
 from starlette.datastructures import Headers
 from starlette.requests import ClientDisconnect
+from starlette.status import WS_1011_INTERNAL_ERROR
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from starlette.websockets import WebSocketClose
 
 from lisan.error_handlers import convert_error_to_response
 from lisan.errors import InternalError, LisanError
@@ -65,11 +68,11 @@ class UnexpectedErrorMiddleware:
         if scope["type"] == "lifespan":
             await self.app(scope, receive, send)
             return
-        has_responded = False
+        last_message_type = None
 
         async def send_and_record(message: Message) -> None:
-            nonlocal has_responded
-            has_responded = True
+            nonlocal last_message_type
+            last_message_type = message["type"]
             await send(message)
 
         try:
@@ -78,8 +81,12 @@ class UnexpectedErrorMiddleware:
             logger.info("The client disconnected during a request to %r", scope["path"])
         except Exception as error:
             logger.error("A request to %r failed\n%s", scope["path"], _format_redacted_traceback(error))
-            if scope["type"] == "http" and not has_responded:
+            if scope["type"] == "http" and last_message_type is None:
                 await convert_error_to_response(InternalError("the request failed"))(scope, receive, send)
+            elif scope["type"] == "websocket" and last_message_type != "websocket.close":
+                # The ASGI server raises OSError if the client has disconnected, and would log `error` as its context.
+                with suppress(OSError):
+                    await WebSocketClose(WS_1011_INTERNAL_ERROR)(scope, receive, send)
 
 
 def _format_redacted_traceback(error: Exception) -> str:

@@ -7,7 +7,8 @@ import math
 import time
 from uuid import UUID
 
-from limits import RateLimitItem, RateLimitItemPerMinute
+from cachetools import TTLCache
+from limits import RateLimitItemPerMinute
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
 from redis import RedisError
@@ -18,13 +19,44 @@ from redis.backoff import NoBackoff
 from lisan.errors import RateLimitedError
 from lisan.settings import Settings
 
-CHECK_TIMEOUT_SECONDS = 0.25
+MAX_RESERVATION_SIZE = 8
+MAX_RESERVATION_COUNT = 10_000
+REDIS_TIMEOUT_SECONDS = 0.25
 # After a Redis failure requests pass unchecked for this long, so that they do not each wait for the timeout.
 SUSPENSION_SECONDS = 5
 # A subscriber is assigned a whole /64 network, and can use any address in it.
 IPV6_PREFIX_LENGTH = 64
 
 logger = logging.getLogger(__name__)
+
+
+class _SharedLimit:
+    """One limit in Redis. A process reserves several requests at once, so most of a burst needs no round trip."""
+
+    def __init__(self, storage: RedisStorage, name: str, requests_per_minute: int) -> None:
+        self._strategy = FixedWindowRateLimiter(storage)
+        self._limit = RateLimitItemPerMinute(requests_per_minute, namespace=name)
+        # A reservation that goes unused costs the client at most 1% of its limit.
+        self._reservation_size = max(1, min(MAX_RESERVATION_SIZE, requests_per_minute // 100))
+        self._reserved_counts: TTLCache[str, int] = TTLCache(MAX_RESERVATION_COUNT, ttl=self._limit.get_expiry())
+
+    async def count_request(self, identifier: str) -> None:
+        reserved_count = self._reserved_counts.get(identifier, 0)
+        if reserved_count == 0:
+            await self._reserve_requests(identifier)
+            # Concurrent requests may have made their own reservations in the meantime.
+            reserved_count = self._reserved_counts.get(identifier, 0) + self._reservation_size
+        self._reserved_counts[identifier] = reserved_count - 1
+
+    async def _reserve_requests(self, identifier: str) -> None:
+        async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+            if await self._strategy.hit(self._limit, identifier, cost=self._reservation_size):
+                return
+            window = await self._strategy.get_window_stats(self._limit, identifier)
+        raise RateLimitedError(
+            f"the limit is {self._limit.amount} requests a minute for each {self._limit.namespace}",
+            retry_after_seconds=max(1, math.ceil(window.reset_time - time.time())),
+        )
 
 
 class RateLimiter:
@@ -37,9 +69,8 @@ class RateLimiter:
             key_prefix=f"{settings.redis_prefix}:rate_limit",
             connection_pool=self._pool,  # type: ignore[arg-type]  # Documented, but missing from the annotation.
         )
-        self._strategy = FixedWindowRateLimiter(storage)
-        self._install_limit = RateLimitItemPerMinute(settings.install_requests_per_minute, namespace="install")
-        self._address_limit = RateLimitItemPerMinute(settings.address_requests_per_minute, namespace="address")
+        self._install_limit = _SharedLimit(storage, "install", settings.install_requests_per_minute)
+        self._address_limit = _SharedLimit(storage, "address", settings.address_requests_per_minute)
         self._suspended_until = 0.0
 
     async def check_request(self, install_id: UUID, client_address: str) -> None:
@@ -47,25 +78,15 @@ class RateLimiter:
         if time.monotonic() < self._suspended_until:
             return
         try:
-            async with asyncio.timeout(CHECK_TIMEOUT_SECONDS):
-                # In this order, one flooding install does not use up the limit of others at its address.
-                await self._count_request(self._install_limit, str(install_id))
-                await self._count_request(self._address_limit, _get_network(client_address))
+            # In this order, one flooding install does not use up the limit of others at its address.
+            await self._install_limit.count_request(str(install_id))
+            await self._address_limit.count_request(_get_network(client_address))
         except (RedisError, TimeoutError) as error:
             self._suspended_until = time.monotonic() + SUSPENSION_SECONDS
             logger.warning("Rate limits are suspended for %s s: Redis failed with %r", SUSPENSION_SECONDS, error)
 
     async def aclose(self) -> None:
         await self._pool.aclose()
-
-    async def _count_request(self, limit: RateLimitItem, identifier: str) -> None:
-        if await self._strategy.hit(limit, identifier):
-            return
-        window = await self._strategy.get_window_stats(limit, identifier)
-        raise RateLimitedError(
-            f"the limit is {limit.amount} requests a minute for each {limit.namespace}",
-            retry_after_seconds=max(1, math.ceil(window.reset_time - time.time())),
-        )
 
 
 def _get_network(client_address: str) -> str:

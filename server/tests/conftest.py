@@ -1,11 +1,19 @@
 import os
+import signal
+import socket
+import subprocess
+import sys
+import time
 from contextlib import ExitStack, closing
 
 import pytest
+from click.testing import CliRunner
 from fastapi.testclient import TestClient
 
 from dev.isolation import create_isolated_settings, delete_redis_keys, install_local_model
+from dev.settings import SERVER_DIRECTORY
 from lisan.app import create_app
+from lisan.cli import cli
 from lisan.database import Base
 from lisan.engine.catalog import get_catalog_model
 from lisan.resources import create_resources
@@ -70,3 +78,67 @@ def require_model(session_resources):
 def turkish_models(require_model):
     require_model("en", "tr")
     require_model("tr", "en")
+
+
+@pytest.fixture
+def run_command(settings):
+    """Return a function that runs a `lisan` command in this process, with the given setting overrides."""
+
+    def run_command(*arguments, **overrides):
+        with closing(create_resources(settings.model_copy(update=overrides))) as resources:
+            return CliRunner().invoke(cli, arguments, obj=resources, catch_exceptions=False)
+
+    return run_command
+
+
+@pytest.fixture
+def start_process(settings):
+    """Return a function that starts Python with the test's settings in its environment. Its group is killed last."""
+    processes = []
+
+    def start_process(*arguments, environment=None, **popen_options):
+        variables = {name.upper(): str(value) for name, value in settings if value is not None}
+        process = subprocess.Popen(
+            [sys.executable, *arguments],
+            cwd=SERVER_DIRECTORY,
+            env=os.environ | variables | (environment or {}),
+            start_new_session=True,
+            **popen_options,
+        )
+        processes.append(process)
+        return process
+
+    yield start_process
+    for process in processes:
+        if process.poll() is None:
+            os.killpg(process.pid, signal.SIGKILL)
+            process.wait()
+
+
+@pytest.fixture
+def start_worker(start_process):
+    """Return a function that starts a real Celery worker with one child process."""
+
+    def start_worker(*arguments, **options):
+        return start_process("-m", "dev", "celery", "worker", "-c", "1", "--without-mingle", *arguments, **options)
+
+    return start_worker
+
+
+@pytest.fixture(scope="session")
+def wait_until():
+    def wait_until(predicate, timeout_seconds=90):
+        deadline = time.monotonic() + timeout_seconds
+        while not (result := predicate()):
+            assert time.monotonic() < deadline, f"the predicate was still false after {timeout_seconds} s"
+            time.sleep(0.05)
+        return result
+
+    return wait_until
+
+
+@pytest.fixture
+def unused_port():
+    with socket.socket() as probe:
+        probe.bind(("127.0.0.1", 0))
+        return probe.getsockname()[1]

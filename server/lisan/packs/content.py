@@ -15,7 +15,7 @@ from lisan.schemas import CamelCaseModel
 FORMAT_VERSION = 1
 MANIFEST_FILE = "manifest.json"
 NOTICE_PATHS = [Path(__file__).parent / "notices" / name for name in ("NOTICE.txt", "MPL-2.0.txt")]
-TURKISH_DATA_PATHS = sorted(PACKAGE_DATA_DIRECTORY.glob("turkish_diacritics.*"))
+TURKISH_DATA_PATHS = [PACKAGE_DATA_DIRECTORY / f"turkish_diacritics.{suffix}" for suffix in ("json", "LICENSE")]
 PACK_LANGUAGES = [ENGLISH, *(code for code in LANGUAGES if code not in (ENGLISH, TURKISH))]
 
 
