@@ -10,6 +10,9 @@ import { spacing } from '../theme/tokens';
 import { Banner, Card, Icon, SwapButton, Text, Touchable } from './common';
 import { LanguageBadge } from './LanguageBadge';
 
+// A longer name takes the space of the code badge.
+const MAX_SHORT_NAME_LENGTH = 9;
+
 /** Shows and edits the app's language pair. `onSwap` replaces the plain swap. */
 export function LanguagePairBar({ isSourceSpoken = false, onSwap }) {
   const { t } = useTranslation();
@@ -38,6 +41,7 @@ function LanguageButton({ side, code, requiresSpeech }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const name = useLanguageName()(code);
+  const isNameLong = name.length > MAX_SHORT_NAME_LENGTH;
   return (
     <Touchable
       label={`${t(`languages.title.${side}`)}: ${name}`}
@@ -46,22 +50,22 @@ function LanguageButton({ side, code, requiresSpeech }) {
       }
       style={[styles.language, styles[side]]}
     >
-      {!isNarrow && (
+      {!isNarrow && !isNameLong && (
         <LanguageBadge
           code={code}
           tone={side === 'source' ? 'primary' : 'success'}
         />
       )}
       <Text
-        variant="bodyStrong"
-        numberOfLines={1}
+        variant={isNarrow && isNameLong ? 'label' : 'bodyStrong'}
+        numberOfLines={name.split(' ').length}
         adjustsFontSizeToFit
         minimumFontScale={0.75}
         style={styles.name}
       >
         {name}
       </Text>
-      <Icon icon={ChevronDown} size={16} />
+      {!(isNarrow && isNameLong) && <Icon icon={ChevronDown} size={16} />}
     </Touchable>
   );
 }
