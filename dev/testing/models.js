@@ -1,0 +1,103 @@
+// Real models and evaluation text for Jest. The models come from the development server's data directory.
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createFakeFiles } from '../fakes/files';
+import { createFakeOnnxRuntime } from '../fakes/onnxRuntime';
+
+const SERVER_DIRECTORY = path.resolve('server');
+const FLORES_DIRECTORY = path.resolve('../shared/eval/flores');
+
+let localDirections;
+
+/** Runs a command of server/dev/device_models.py with `input` as JSON, and returns its parsed output. */
+export function runModelCommand(commandArguments, input = null) {
+  const output = execFileSync(
+    `${SERVER_DIRECTORY}/.venv/bin/python`,
+    ['-m', 'dev.device_models', ...commandArguments],
+    {
+      cwd: SERVER_DIRECTORY,
+      input: JSON.stringify(input),
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    },
+  );
+  return JSON.parse(output);
+}
+
+/** Returns the directions, such as `en-tr`, whose models are on this machine. */
+export function listLocalDirections() {
+  localDirections ??= runModelCommand(['list']);
+  return localDirections;
+}
+
+/** Returns the bytes, by file name, of the files that a pack holds for `direction`. */
+export function readDeviceFiles(direction) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'lisan-model-'));
+  try {
+    const names = runModelCommand(['export', direction, directory]);
+    return Object.fromEntries(
+      names.map(name => [
+        name,
+        new Uint8Array(readFileSync(path.join(directory, name))),
+      ]),
+    );
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+/** Returns the adapters for `loadTranslationModel`, with each direction's files in `/<direction>`. */
+export function createEngineAdapters(directions) {
+  const entries = directions.flatMap(direction =>
+    Object.entries(readDeviceFiles(direction)).map(([name, bytes]) => [
+      `/${direction}/${name}`,
+      bytes,
+    ]),
+  );
+  const files = createFakeFiles({ contents: new Map(entries) });
+  return { files, onnxRuntime: createFakeOnnxRuntime({ files }) };
+}
+
+export function readFloresSentences(language) {
+  return readFileSync(`${FLORES_DIRECTORY}/${language}.txt`, 'utf8')
+    .trimEnd()
+    .split('\n');
+}
+
+/** Like `describe`, for tests that need the real models of `directions`. */
+export function describeWithModels(directions, name, defineTests) {
+  const missingDirections = directions.filter(
+    direction => !listLocalDirections().includes(direction),
+  );
+  const languages = new Set(
+    missingDirections.map(direction => direction.replace(/^en-|-en$/, '')),
+  );
+  const remedy = `run \`poetry -C server run python -m dev install-models ${[...languages].join(' ')}\``;
+  describeIfAvailable(
+    missingDirections.length === 0,
+    `no ${missingDirections.join(', ')} model: ${remedy}`,
+    name,
+    defineTests,
+  );
+}
+
+/** Like `describe`, for tests that need the FLORES sentences. */
+export function describeWithFlores(name, defineTests) {
+  const reason = `no FLORES-200 devtest files: copy them to ${FLORES_DIRECTORY}/<language code>.txt`;
+  describeIfAvailable(existsSync(FLORES_DIRECTORY), reason, name, defineTests);
+}
+
+function describeIfAvailable(isAvailable, reason, name, defineTests) {
+  if (isAvailable) {
+    describe(name, defineTests);
+  } else if (process.env.REQUIRE_MODELS === '1') {
+    test(name, () => expect(reason).toBeUndefined());
+  } else {
+    process.stderr.write(`Skipped "${name}": ${reason}\n`);
+    // eslint-disable-next-line jest/no-disabled-tests
+    describe.skip(name, defineTests);
+  }
+}

@@ -1,0 +1,90 @@
+import {
+  createEngineAdapters,
+  describeWithModels,
+} from '../../../dev/testing/models';
+import { loadTranslationModel } from '.';
+
+const LONG_TEXT = Array(200).fill(
+  'My flight was cancelled and I need a hotel for tonight.',
+);
+
+describeWithModels(['en-tr', 'tr-en'], 'loadTranslationModel', () => {
+  let adapters;
+  let model;
+
+  beforeAll(async () => {
+    adapters = createEngineAdapters(['en-tr', 'tr-en']);
+    model = await loadTranslationModel(adapters, '/en-tr');
+  });
+
+  afterAll(() => model.release());
+
+  test('translates each English sentence into Turkish, in order', async () => {
+    const translations = await model.translateSentences([
+      LONG_TEXT[0],
+      'The museum opens at nine.',
+    ]);
+
+    expect(translations).toEqual([
+      'Uçuşum iptal edildi ve bu gece için bir otele ihtiyacım var.',
+      'Müze dokuzda açılıyor.',
+    ]);
+  });
+
+  test('translates with two models at the same time', async () => {
+    const reverseModel = await loadTranslationModel(adapters, '/tr-en');
+
+    const translations = await Promise.all([
+      model.translateSentences(['The museum opens at nine.']),
+      reverseModel.translateSentences(['Pasaportumu kaybettim.']),
+    ]);
+    await reverseModel.release();
+
+    expect(translations).toEqual([
+      ['Müze dokuzda açılıyor.'],
+      ['I lost my passport.'],
+    ]);
+  });
+
+  test('returns no translations for no sentences', async () => {
+    expect(await model.translateSentences([])).toEqual([]);
+  });
+
+  test('lets a timer run and abort a long translation', async () => {
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), 0);
+
+    const translation = model.translateSentences(LONG_TEXT, {
+      signal: controller.signal,
+    });
+
+    await expect(translation).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
+  test('finishes a running translation before it releases the model', async () => {
+    const releasedModel = await loadTranslationModel(adapters, '/en-tr');
+
+    const translation = releasedModel.translateSentences([
+      'The museum opens at nine.',
+    ]);
+    await releasedModel.release();
+
+    expect(await translation).toEqual(['Müze dokuzda açılıyor.']);
+  });
+
+  test('releases the encoder when the decoder fails to load', async () => {
+    const encoder = { release: jest.fn() };
+    const createSession = jest
+      .fn()
+      .mockResolvedValueOnce(encoder)
+      .mockRejectedValueOnce(new Error('out of memory'));
+
+    const loading = loadTranslationModel(
+      { ...adapters, onnxRuntime: { createSession } },
+      '/en-tr',
+    );
+
+    await expect(loading).rejects.toThrow('out of memory');
+    expect(encoder.release).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+
+import {
+  describeWithFlores,
+  describeWithModels,
+  readDeviceFiles,
+  readFloresSentences,
+  runModelCommand,
+} from '../../../dev/testing/models';
+import { createTokenizer } from './tokenizer';
+
+// tr-en has no byte fallback; the others have it.
+const DIRECTIONS = [
+  'en-tr',
+  'tr-en',
+  'en-sv',
+  'sv-en',
+  'en-hi',
+  'hi-en',
+  'en-fa',
+  'fa-en',
+  'es-en',
+  'fr-en',
+];
+const UNUSUAL_TEXTS = [
+  '',
+  ' \t\n ',
+  '  repeated \u00A0 spaces\u3000',
+  'ＦＵＬＬ ｗｉｄｔｈ ﬁ ½ ㎞ ﷺ ～ ｶﾞ',
+  'decomposed: s\u0327 I\u0307 g\u0306 \u1112\u1161\u11AB',
+  'control\u0000\u0007\u200B\u200C\uFEFF\uFFFD characters',
+  '😊 👨‍👩‍👧 𠮷野家 東京',
+  '▁ </s> <unk> <0x41> __source__ __proto__ 100%',
+  'a'.repeat(5000),
+  ...fc.sample(fc.string({ unit: 'grapheme', maxLength: 40 }), {
+    seed: 8,
+    numRuns: 300,
+  }),
+];
+
+for (const direction of DIRECTIONS) {
+  describeWithModels([direction], `the ${direction} tokenizer`, () => {
+    let tokenizer;
+
+    beforeAll(() => {
+      const content = new TextDecoder().decode(
+        readDeviceFiles(direction)['vocabulary.json'],
+      );
+      tokenizer = createTokenizer(JSON.parse(content).source);
+    });
+
+    function tokenizeTexts(texts) {
+      return texts.map(tokenizer.encodeText).map(tokenIds => ({
+        tokenIds,
+        text: tokenizer.decodeTokens(tokenIds),
+      }));
+    }
+
+    test('agrees with SentencePiece on unusual text', () => {
+      expect(tokenizeTexts(UNUSUAL_TEXTS)).toEqual(
+        runModelCommand(['tokenize', direction], UNUSUAL_TEXTS),
+      );
+    });
+
+    test('treats a lone surrogate as a space', () => {
+      expect(tokenizeTexts(['a\uD83Db'])[0].text).toBe('a b');
+    });
+
+    describeWithFlores('on FLORES', () => {
+      test('agrees with SentencePiece on every sentence of both languages', () => {
+        const sentences = direction.split('-').flatMap(readFloresSentences);
+
+        expect(tokenizeTexts(sentences)).toEqual(
+          runModelCommand(['tokenize', direction], sentences),
+        );
+      });
+    });
+  });
+}
