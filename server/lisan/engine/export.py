@@ -7,6 +7,7 @@ from typing import Any
 
 from sentencepiece.sentencepiece_model_pb2 import ModelProto  # type: ignore[attr-defined]
 
+from lisan.engine.checksums import verify_checksums
 from lisan.engine.store import (
     DECODER_FILE,
     EMBEDDING_FILE,
@@ -20,30 +21,34 @@ DEVICE_VOCABULARY_FILE = "vocabulary.json"
 
 def export_device_files(model_directory: Path) -> dict[str, bytes]:
     """Return the content of each file by its name. The same installed model always gives the same bytes."""
+    verify_checksums(model_directory)
     files = {name: (model_directory / name).read_bytes() for name in (ENCODER_FILE, DECODER_FILE, EMBEDDING_FILE)}
     source_content = (model_directory / SOURCE_VOCABULARY_FILE).read_bytes()
     target_content = (model_directory / TARGET_VOCABULARY_FILE).read_bytes()
-    vocabularies = {"source": convert_vocabulary(source_content)}
+    vocabularies = {"source": _convert_vocabulary(source_content)}
     if target_content != source_content:
-        vocabularies["target"] = convert_vocabulary(target_content)
+        vocabularies["target"] = _convert_vocabulary(target_content)
     files[DEVICE_VOCABULARY_FILE] = json.dumps(vocabularies, ensure_ascii=False, separators=(",", ":")).encode()
     return files
 
 
-def convert_vocabulary(content: bytes) -> dict[str, Any]:
+def _convert_vocabulary(content: bytes) -> dict[str, Any]:
     """Convert a serialized SentencePiece model to the JSON form that docs/engine.md describes."""
     model = ModelProto.FromString(content)
+    pieces = [piece.piece for piece in model.pieces]
     return {
-        "pieces": [piece.piece for piece in model.pieces],
+        "pieces": pieces,
         "scores": [piece.score for piece in model.pieces],
         "types": [piece.type for piece in model.pieces],
-        "endId": model.trainer_spec.eos_id,
+        "endId": pieces.index(model.trainer_spec.eos_piece),
         "normalization": _convert_character_map(model.normalizer_spec.precompiled_charsmap),
     }
 
 
 def _convert_character_map(content: bytes) -> dict[str, Any]:
     """Split `content`: the trie's size in bytes, its 32-bit units, then the NUL-terminated replacements."""
+    if not content:
+        return {"trie": [], "replacements": {}}
     (trie_size,) = struct.unpack_from("<I", content)
     replacements = {}
     offset = 0

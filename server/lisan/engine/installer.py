@@ -10,6 +10,7 @@ from pathlib import Path
 from filelock import FileLock
 
 from lisan.engine.catalog import CatalogFile, CatalogModel
+from lisan.engine.checksums import find_corrupt_file, write_checksums
 from lisan.engine.errors import ModelFileError
 from lisan.engine.marian_reader import read_marian_model
 from lisan.engine.network import write_graphs
@@ -19,8 +20,7 @@ from lisan.engine.store import SOURCE_VOCABULARY_FILE, TARGET_VOCABULARY_FILE, M
 
 def install_model(model: CatalogModel, source: ModelSource, store: ModelStore) -> None:
     """Install `model` unless it is installed. Concurrent callers wait for the first one."""
-    store.directory.mkdir(parents=True, exist_ok=True)
-    with FileLock(store.directory / f".{model.direction}.lock"):
+    with _create_lock(model, store):
         if store.is_installed(model):
             return
         staging_directory = store.directory / f".{model.direction}.staging"
@@ -33,11 +33,28 @@ def install_model(model: CatalogModel, source: ModelSource, store: ModelStore) -
             shutil.rmtree(staging_directory, ignore_errors=True)
 
 
+def remove_corrupt_model(model: CatalogModel, store: ModelStore) -> None:
+    """Uninstall `model` if one of its files is missing or corrupt."""
+    with _create_lock(model, store):
+        if store.is_installed(model) and find_corrupt_file(store.get_model_directory(model)):
+            shutil.rmtree(store.get_model_directory(model))
+
+
+def _create_lock(model: CatalogModel, store: ModelStore) -> FileLock:
+    store.directory.mkdir(parents=True, exist_ok=True)
+    return FileLock(store.directory / f".{model.direction}.lock")
+
+
 def _convert_model(model: CatalogModel, source: ModelSource, output_directory: Path) -> None:
     contents = {role: _read_verified_file(file, source) for role, file in model.files.items()}
     (output_directory / SOURCE_VOCABULARY_FILE).write_bytes(contents.get("srcvocab") or contents["vocab"])
     (output_directory / TARGET_VOCABULARY_FILE).write_bytes(contents.get("trgvocab") or contents["vocab"])
-    write_graphs(read_marian_model(contents["model"], model.files["model"].path), output_directory)
+    file_name = model.files["model"].path
+    try:
+        write_graphs(read_marian_model(contents["model"], file_name), output_directory)
+    except KeyError as error:
+        raise ModelFileError(f"{file_name} has no item {error}") from error
+    write_checksums(output_directory)
 
 
 def _read_verified_file(file: CatalogFile, source: ModelSource) -> bytes:

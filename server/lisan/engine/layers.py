@@ -8,7 +8,7 @@ from lisan.engine.graph_builder import FUSED_DOMAIN, GraphBuilder
 from lisan.engine.marian_reader import MarianModel
 
 LAYER_NORM_EPSILON = 1e-6
-ACTIVATION_ZERO_POINT = 128
+SIGNED_ZERO_POINT = 128
 
 
 class LayerBuilder(GraphBuilder):
@@ -28,7 +28,13 @@ class LayerBuilder(GraphBuilder):
         return self.add_node("Add", embedding, encoding)
 
     def add_quantized_product(
-        self, hidden: str, hidden_multiplier: float, weights: str, weight_multiplier: float, bias: str
+        self,
+        hidden: str,
+        hidden_multiplier: float,
+        weights: str,
+        weight_multiplier: float,
+        bias: str,
+        hidden_zero_point: int = SIGNED_ZERO_POINT,
     ) -> str:
         """Compute `hidden @ weights + bias` in 8-bit integers.
 
@@ -36,12 +42,12 @@ class LayerBuilder(GraphBuilder):
         """
         hidden_scale = self.add_constant(1 / hidden_multiplier, np.float32)
         weight_scale = self.add_constant(1 / weight_multiplier, np.float32)
-        zero_point = self.add_constant(ACTIVATION_ZERO_POINT, np.uint8)
+        zero_point = self.add_constant(hidden_zero_point, np.uint8)
         quantized = self.add_node("QuantizeLinear", hidden, hidden_scale, zero_point)
         inputs = [quantized, weights, hidden_scale, weight_scale, zero_point, "", bias]
         return self.add_node("MatMulIntegerToFloat", *inputs, domain=FUSED_DOMAIN)
 
-    def add_linear(self, hidden: str, prefix: str, suffix: str) -> str:
+    def add_linear(self, hidden: str, prefix: str, suffix: str, hidden_zero_point: int = SIGNED_ZERO_POINT) -> str:
         """Apply the matrix `{prefix}_W{suffix}` and, if the model has it, the bias `{prefix}_b{suffix}`."""
         matrix_name, bias_name = f"{prefix}_W{suffix}", f"{prefix}_b{suffix}"
         matrix = self._model.matrices[matrix_name]
@@ -51,6 +57,7 @@ class LayerBuilder(GraphBuilder):
             weights=self.add_constant(matrix.values, np.int8),
             weight_multiplier=matrix.multiplier,
             bias=self.add_vector(bias_name) if bias_name in self._model.vectors else "",
+            hidden_zero_point=hidden_zero_point,
         )
 
     def add_attention_memory(self, hidden: str, prefix: str) -> tuple[str, str]:
@@ -72,8 +79,9 @@ class LayerBuilder(GraphBuilder):
         return self._add_residual_norm(self.add_linear(context, prefix, "o"), hidden, f"{prefix}_Wo")
 
     def add_feed_forward(self, hidden: str, prefix: str) -> str:
-        activation = self.add_node("Relu", self.add_linear(hidden, prefix, "1"))
-        return self._add_residual_norm(self.add_linear(activation, prefix, "2"), hidden, f"{prefix}_ffn")
+        # Quantization with zero point 0 clamps negative values to zero, which is the ReLU between the two matrices.
+        output = self.add_linear(self.add_linear(hidden, prefix, "1"), prefix, "2", hidden_zero_point=0)
+        return self._add_residual_norm(output, hidden, f"{prefix}_ffn")
 
     def add_recurrent_unit(self, hidden: str, state: str, prefix: str) -> tuple[str, str]:
         """Apply one step of an SSRU (simpler simple recurrent unit). Return its output and next state."""
@@ -88,5 +96,6 @@ class LayerBuilder(GraphBuilder):
 
     def _add_residual_norm(self, output: str, residual: str, prefix: str) -> str:
         inputs = [self.add_vector(f"{prefix}_ln_scale"), self.add_vector(f"{prefix}_ln_bias")]
-        total = self.add_node("Add", output, residual)
+        # ONNX Runtime would fuse an Add into SkipLayerNormalization, whose CPU kernel is several times slower.
+        total = self.add_node("Sum", output, residual)
         return self.add_node("LayerNormalization", total, *inputs, epsilon=LAYER_NORM_EPSILON)

@@ -4,6 +4,7 @@ import io
 import math
 import struct
 from dataclasses import dataclass
+from typing import Literal
 
 import numpy as np
 import yaml
@@ -23,6 +24,9 @@ class MarianConfig(BaseModel):
     encoder_depth: PositiveInt = Field(alias="enc-depth")
     decoder_depth: PositiveInt = Field(alias="dec-depth")
     head_count: PositiveInt = Field(alias="transformer-heads")
+    # The graphs implement only these variants of Marian's transformer.
+    decoder_cell: Literal["ssru"] = Field(alias="dec-cell")
+    activation: Literal["relu"] = Field(alias="transformer-ffn-activation")
 
 
 @dataclass(frozen=True)
@@ -38,6 +42,20 @@ class MarianModel:
     config: MarianConfig
     vectors: dict[str, NDArray[np.float32]]
     matrices: dict[str, QuantizedMatrix]
+
+    @property
+    def target_embedding(self) -> QuantizedMatrix:
+        return self.matrices[self._target_embedding_name]
+
+    @property
+    def output_activation_multiplier(self) -> float:
+        """Marian quantizes every item with "Wemb" in its name, so this multiplier is a 1×1 matrix."""
+        matrix = self.matrices[f"{self._target_embedding_name}_QuantMultA"]
+        return matrix.values.item() / matrix.multiplier
+
+    @property
+    def _target_embedding_name(self) -> str:
+        return "Wemb" if "Wemb" in self.matrices else "decoder_Wemb"
 
 
 @dataclass(frozen=True)
@@ -67,14 +85,21 @@ def _read_items(stream: io.BytesIO) -> list[_Item]:
     if version != FORMAT_VERSION:
         raise ValueError(f"expected format version {FORMAT_VERSION}, found {version}")
     headers = [_read_integers(stream, "<4Q") for _ in range(item_count)]
-    names = [stream.read(name_length).rstrip(b"\0").decode() for name_length, _, _, _ in headers]
+    names = [_read_bytes(stream, name_length).rstrip(b"\0").decode() for name_length, _, _, _ in headers]
     shapes = [_read_integers(stream, f"<{rank}i") for _, _, rank, _ in headers]
     (padding_length,) = _read_integers(stream, "<Q")
     stream.seek(padding_length, io.SEEK_CUR)
     return [
-        _Item(name, type_code, shape, stream.read(data_length))
+        _Item(name, type_code, shape, _read_bytes(stream, data_length))
         for name, shape, (_, type_code, _, data_length) in zip(names, shapes, headers, strict=True)
     ]
+
+
+def _read_bytes(stream: io.BytesIO, length: int) -> bytes:
+    data = stream.read(length)
+    if len(data) < length:
+        raise ValueError(f"expected {length} bytes, found {len(data)}")
+    return data
 
 
 def _read_integers(stream: io.BytesIO, layout: str) -> tuple[int, ...]:

@@ -7,13 +7,14 @@ from onnx import TensorProto
 
 from lisan.engine.graph_builder import Shape
 from lisan.engine.layers import LayerBuilder
-from lisan.engine.marian_reader import MarianConfig, MarianModel, QuantizedMatrix
+from lisan.engine.marian_reader import MarianConfig, MarianModel
+from lisan.engine.output_layer import add_token_selection
 from lisan.engine.store import DECODER_FILE, EMBEDDING_FILE, ENCODER_FILE
 
 
 def write_graphs(model: MarianModel, output_directory: Path) -> None:
     """Write both graphs. The target embedding table is a file of its own, so that the graphs can share it."""
-    (output_directory / EMBEDDING_FILE).write_bytes(_get_target_embedding(model).values.tobytes())
+    (output_directory / EMBEDDING_FILE).write_bytes(model.target_embedding.values.tobytes())
     _build_encoder(model).write_file(output_directory / ENCODER_FILE)
     _build_decoder(model).write_file(output_directory / DECODER_FILE)
 
@@ -26,7 +27,7 @@ def _build_encoder(model: MarianModel) -> LayerBuilder:
     if embedding := model.matrices.get("encoder_Wemb"):
         table = graph.add_constant(embedding.values, np.int8)
     else:
-        embedding = _get_target_embedding(model)
+        embedding = model.target_embedding
         table = graph.add_external_constant(embedding.values, EMBEDDING_FILE)
     # A token's position is the number of unmasked tokens before it.
     float_mask = graph.add_node("Cast", source_mask, to=TensorProto.FLOAT)
@@ -57,7 +58,7 @@ def _build_decoder(model: MarianModel) -> LayerBuilder:
     source_mask = graph.add_input("source_mask", np.int32, ["batch", "source_length"])
     state_shape: Shape = ["batch", 1, model.config.embedding_size]
 
-    embedding = _get_target_embedding(model)
+    embedding = model.target_embedding
     table = graph.add_external_constant(embedding.values, EMBEDDING_FILE)
     # Position 0 has no previous token: min(position, 1) zeroes its embedding.
     has_previous_token = graph.add_node("Min", position, graph.add_constant(1, np.float32))
@@ -73,21 +74,9 @@ def _build_decoder(model: MarianModel) -> LayerBuilder:
         hidden = graph.add_feed_forward(hidden, f"decoder_l{layer}_ffn")
         graph.add_output(f"next_state_{layer}", next_state, np.float32, state_shape)
 
-    logits = graph.add_quantized_product(
-        hidden,
-        # Marian's output layer has no name, so its activation multiplier is stored under "none".
-        hidden_multiplier=model.vectors["none_QuantMultA"].item(),
-        weights=graph.add_node("Transpose", table),
-        weight_multiplier=embedding.multiplier,
-        bias=graph.add_vector("decoder_ff_logit_out_b"),
-    )
-    next_ids = graph.add_node("Cast", graph.add_node("ArgMax", logits, axis=2, keepdims=0), to=TensorProto.INT32)
+    next_ids = add_token_selection(graph, model, hidden, table)
     graph.add_output("next_ids", next_ids, np.int32, ["batch", 1])
     return graph
-
-
-def _get_target_embedding(model: MarianModel) -> QuantizedMatrix:
-    return model.matrices.get("decoder_Wemb") or model.matrices["Wemb"]
 
 
 def _get_memory_shape(config: MarianConfig) -> Shape:

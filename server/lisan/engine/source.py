@@ -46,6 +46,9 @@ class HttpModelSource:
             with httpx.stream("GET", url, timeout=DOWNLOAD_TIMEOUT, follow_redirects=True) as response:
                 # Raw bytes stay compressed even if the host labels a .gz file with Content-Encoding.
                 return b"".join(response.raise_for_status().iter_raw())
+        except httpx.HTTPStatusError as error:
+            # The error's own message repeats the URL, which may hold credentials.
+            raise ModelFileError(f"cannot download {file.path}: HTTP status {error.response.status_code}") from None
         except httpx.HTTPError as error:
             raise ModelFileError(f"cannot download {file.path}: {error}") from error
 

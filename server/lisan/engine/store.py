@@ -5,13 +5,14 @@ from pathlib import Path
 from lisan.engine.catalog import CATALOG, CatalogModel
 
 # Increment when the converted files change, so that models are installed again.
-CONVERSION_VERSION = 1
+CONVERSION_VERSION = 2
 
 ENCODER_FILE = "encoder.onnx"
 DECODER_FILE = "decoder.onnx"
 EMBEDDING_FILE = "embedding.bin"
 SOURCE_VOCABULARY_FILE = "source.spm"
 TARGET_VOCABULARY_FILE = "target.spm"
+MODEL_FILES = (ENCODER_FILE, DECODER_FILE, EMBEDDING_FILE, SOURCE_VOCABULARY_FILE, TARGET_VOCABULARY_FILE)
 
 
 class ModelStore:

@@ -1,6 +1,6 @@
 """Background installation of a model that a request needs.
 
-One Redis key for each direction holds the time at which its job was queued, or `FAILED`.
+One Redis key for each direction holds the time at which its job was queued, or `FAILED`. Success deletes it.
 """
 
 import time
@@ -31,6 +31,7 @@ def register_engine_tasks(resources: Resources) -> None:
         except Exception:
             resources.redis.set(_get_status_key(resources, model), FAILED, ex=FAILED_TTL_SECONDS)
             raise
+        resources.redis.delete(_get_status_key(resources, model))
 
 
 def request_installation(resources: Resources, model: CatalogModel) -> NoReturn:
@@ -50,7 +51,10 @@ def _queue_installation(resources: Resources, model: CatalogModel) -> bool:
         status = resources.redis.get(key)
     except (RedisError, BrokerError):
         return False
-    return status not in (None, FAILED) and time.time() - float(str(status)) < PREPARATION_TIMEOUT_SECONDS
+    if status is None:
+        # The job succeeded between the two commands.
+        return True
+    return status != FAILED and time.time() - float(str(status)) < PREPARATION_TIMEOUT_SECONDS
 
 
 def _get_status_key(resources: Resources, model: CatalogModel) -> str:

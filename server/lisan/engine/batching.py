@@ -1,0 +1,18 @@
+"""Grouping of sequences into batches."""
+
+from collections.abc import Iterator, Sequence
+
+
+def group_into_batches(token_counts: Sequence[int], max_token_count: int) -> Iterator[list[int]]:
+    """Yield lists of indexes into `token_counts`. Similar lengths share a batch, which minimizes padding.
+
+    A batch's row count times its padded length is at most `max_token_count`, unless it has a single row.
+    """
+    batch: list[int] = []
+    for index in sorted(range(len(token_counts)), key=lambda index: token_counts[index]):
+        if batch and (len(batch) + 1) * token_counts[index] > max_token_count:
+            yield batch
+            batch = []
+        batch.append(index)
+    if batch:
+        yield batch
