@@ -24,8 +24,8 @@ MIN_PAIR_RATIO = 20
 PAIR_FIRST_WORD_COUNT = 25_000
 PAIR_SECOND_WORD_COUNT = 25_000
 PAIR_FIRST_WORD_MAX_LENGTH = 3
-# A request for water must never become a request for "that".
-CONTEXT_FREE_KEYS = {"su"}
+# "Water" and "tour" must never become "that" and "kind", and the corpus has "VIP" lowered as "vıp".
+CONTEXT_FREE_KEYS = {"su", "tur", "vip"}
 
 _TURKISH_WORD = regex.compile(r"[a-zçğıöşü]{2,}")
 
@@ -87,7 +87,8 @@ def _find_pairs(words: list[str], spellings: dict[str, list[str]], model: Any) -
     second_words = [word for word in words[:PAIR_SECOND_WORD_COUNT] if word == spellings[fold_text(word)][0]]
     for word in words[:PAIR_FIRST_WORD_COUNT]:
         default, *alternatives = spellings[fold_text(word)]
-        if word not in alternatives or len(word) > PAIR_FIRST_WORD_MAX_LENGTH or fold_text(word) in CONTEXT_FREE_KEYS:
+        is_candidate = word in alternatives and not word.isascii() and len(word) <= PAIR_FIRST_WORD_MAX_LENGTH
+        if not is_candidate or fold_text(word) in CONTEXT_FREE_KEYS:
             continue
         for second_word in second_words:
             pair, default_pair = ((index_of(first_word), index_of(second_word)) for first_word in (word, default))

@@ -1,4 +1,4 @@
-"""Conversion of upper-case text to sentence case, which the models translate far better."""
+"""Conversion of text to sentence case, which the models translate far better."""
 
 from lisan.languages import TURKISH
 from lisan.text.rules import RULES, get_pattern, is_listed
@@ -6,13 +6,13 @@ from lisan.text.spelling import fold_text, to_turkish_lower_case, to_turkish_upp
 
 
 def recase_sentence(sentence: str, language: str) -> str:
-    """Lower the words of `sentence` that are in capitals for display or emphasis. Acronyms and codes stay."""
+    """Capitalize `sentence`, and lower the words that are in capitals for display. Acronyms and codes stay."""
     is_upper_case = not get_pattern("lowerCaseLetter").search(sentence)
     recased = get_pattern("upperCaseRun").sub(lambda run: _recase_run(run[0], language, is_upper_case), sentence)
     if language == TURKISH and _is_turkish_title(sentence):
         recased = get_pattern("capitalizedWord").sub(lambda word: to_turkish_lower_case(word[0]), recased)
-    first_letter = get_pattern("letter").search(sentence)
-    return sentence[: first_letter.end()] + recased[first_letter.end() :] if first_letter else sentence
+    initial = get_pattern("sentenceInitial").match(sentence)
+    return initial[1] + capitalize_first(initial[2], language) + recased[initial.end() :] if initial else recased
 
 
 def capitalize_first(text: str, language: str) -> str:

@@ -3,12 +3,12 @@
 import regex
 
 from lisan.text.rules import RULES, get_pattern
-from lisan.text.spelling import create_match_key, fold_text
+from lisan.text.spelling import create_match_key, fold_case
 
 
 def remove_loops(output: str, source_sentence: str) -> str:
     """Reduce repeated words to one occurrence, unless the source repeats words too or the language doubles them."""
-    folded = _fold_case(output)
+    folded = fold_case(output)
     for loop in reversed(list(get_pattern("repetition").finditer(folded))):
         unit = loop[1] or loop[2]
         if _count_repeats(loop) > _get_max_repeat_count(loop, source_sentence):
@@ -27,7 +27,7 @@ def remove_added_dashes(output: str, source_sentence: str, language: str) -> str
 
 
 def _get_max_repeat_count(loop: regex.Match[str], source_sentence: str) -> int:
-    source_loops = get_pattern("repetition").finditer(_fold_case(source_sentence))
+    source_loops = get_pattern("repetition").finditer(fold_case(source_sentence))
     is_whole_output = create_match_key(loop[0]) == create_match_key(loop.string)
     # Inside a longer sentence, a doubled word is usually grammar: "had had", "yavaş yavaş".
     can_be_doubled = loop[1] in RULES.reduplicated_words or not is_whole_output
@@ -36,7 +36,3 @@ def _get_max_repeat_count(loop: regex.Match[str], source_sentence: str) -> int:
 
 def _count_repeats(loop: regex.Match[str]) -> int:
     return loop[0].count(loop[1] or loop[2])
-
-
-def _fold_case(text: str) -> str:
-    return fold_text(text).lower()

@@ -30,7 +30,7 @@ def find_glossary_entry(text: str) -> GlossaryEntry | None:
     # A keyboard without Turkish letters gives "I" as the capital of "i".
     if not matches and _get_lower_case_letters(text.replace("I", "i")) not in RULES.distinct_words:
         matches = [entry for spelling, entry in candidates if is_spelling_of(text, spelling)]
-    return min(matches, key=lambda entry: entry.id, default=None)
+    return matches[0] if matches else None
 
 
 def find_dish_by_english_name(text: str) -> GlossaryEntry | None:
@@ -42,8 +42,9 @@ def find_dish_by_english_name(text: str) -> GlossaryEntry | None:
 @cache
 def load_glossary() -> list[GlossaryEntry]:
     adapter = TypeAdapter(list[GlossaryEntry])
-    paths = sorted((PACKAGE_DATA_DIRECTORY / "glossary").rglob("*.json"))
-    return [entry for path in paths for entry in adapter.validate_json(path.read_bytes())]
+    paths = (PACKAGE_DATA_DIRECTORY / "glossary").rglob("*.json")
+    entries = [entry for path in paths for entry in adapter.validate_json(path.read_bytes())]
+    return sorted(entries, key=lambda entry: entry.id)
 
 
 @cache

@@ -38,15 +38,20 @@ def find_terms(text: str) -> Iterator[Term]:
     """Yield the glossary entries in `text` from left to right, the longest at each word."""
     for run in get_pattern("wordRun").finditer(text):
         words = run[0].split(" ")
-        index, start = 0, run.start()
-        while index < len(words):
-            for word_count in range(min(MAX_TERM_WORD_COUNT, len(words) - index), 0, -1):
-                candidate = " ".join(words[index : index + word_count])
-                if entry := find_glossary_entry(candidate):
-                    yield Term(entry, start, start + len(candidate))
-                    break
-            index += word_count
-            start += len(candidate) + 1
+        start = run.start()
+        while words:
+            entry, word_count = _find_leading_entry(words)
+            end = start + len(" ".join(words[:word_count]))
+            if entry:
+                yield Term(entry, start, end)
+            words, start = words[word_count:], end + 1
+
+
+def _find_leading_entry(words: list[str]) -> tuple[GlossaryEntry | None, int]:
+    for word_count in range(min(MAX_TERM_WORD_COUNT, len(words)), 0, -1):
+        if entry := find_glossary_entry(" ".join(words[:word_count])):
+            return entry, word_count
+    return None, 1
 
 
 def _compose_name(text: str, is_sentence: bool) -> str | None:

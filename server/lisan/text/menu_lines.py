@@ -5,7 +5,7 @@ from lisan.text.casing import capitalize_first, lower_english_initial
 from lisan.text.glossary import find_glossary_entry
 from lisan.text.menu_items import translate_item
 from lisan.text.rules import RULES, get_pattern
-from lisan.text.segment import Segment, expand_pending, list_pending_texts, split_at_matches
+from lisan.text.segment import Segment, create_segments, expand_pending, list_pending_texts, split_at_matches
 from lisan.text.spelling import fold_text
 
 MAX_LINE_LENGTH = 200
@@ -16,12 +16,14 @@ def translate_line(line: str) -> list[Segment] | None:
     """Return `line` with the parts that the glossary knows in English, or None if the model needs the whole line."""
     if len(line) > MAX_LINE_LENGTH:
         return None
-    if segments := translate_item(line):
-        return segments
     fields = _split_at_pattern(line, "fieldSeparator")
     segments = expand_pending(fields, _translate_field)
     if segments == fields or _is_prose(fields, segments):
         return None
+    return _capitalize_segments(segments)
+
+
+def _capitalize_segments(segments: list[Segment]) -> list[Segment]:
     first, *others = (segment for segment in segments if segment.text)
     return [first if first.is_pending else first._replace(text=capitalize_first(first.text, ENGLISH)), *others]
 
@@ -29,11 +31,12 @@ def translate_line(line: str) -> list[Segment] | None:
 def _is_prose(fields: list[Segment], segments: list[Segment]) -> bool:
     """Return whether the line begins with a long unknown field, which a later field probably continues."""
     first_field = list_pending_texts(fields)[0]
-    return first_field in list_pending_texts(segments) and _count_words(first_field) > MAX_UNKNOWN_ITEM_WORD_COUNT
+    return first_field in list_pending_texts(segments) and _is_long_item(first_field)
 
 
 def _translate_field(field: str) -> list[Segment] | None:
-    return _translate_part(field) or _translate_list(field) or _translate_outer_clauses(field)
+    segments = _translate_part(field) or _translate_list(field) or _translate_outer_clauses(field)
+    return _capitalize_segments(segments) if segments and not field[0].islower() else segments
 
 
 def _translate_list(field: str) -> list[Segment] | None:
@@ -41,12 +44,10 @@ def _translate_list(field: str) -> list[Segment] | None:
     parts = _split_at_pattern(field, "listSeparator")
     segments = expand_pending(_translate_separators(parts), _translate_quantified_item)
     items, unknown_items = list_pending_texts(parts), list_pending_texts(segments)
-    if len(unknown_items) * 2 > len(items):
-        return None
-    if any(_count_words(item) > MAX_UNKNOWN_ITEM_WORD_COUNT for item in unknown_items):
+    if len(unknown_items) * 2 > len(items) or any(map(_is_long_item, unknown_items)):
         return None
     # The verb of a Turkish sentence comes last: "Fındık, ceviz, badem içerir" is no list.
-    if items[-1] in unknown_items and (_count_words(items[-1]) > 1 or len(items) == 2):
+    if unknown_items and items[-1] in unknown_items and (_count_words(items[-1]) > 1 or len(items) == 2):
         return None
     return segments
 
@@ -60,11 +61,10 @@ def _translate_quantified_item(item: str) -> list[Segment] | None:
 
 def _translate_outer_clauses(sentence: str) -> list[Segment] | None:
     """Translate a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?"."""
-    separators = list(get_pattern("clauseSeparator").finditer(fold_text(sentence)))
-    if separators and _is_set_expression(sentence[: separators[0].start()]):
-        return expand_pending(split_at_matches(sentence, separators[:1]), _translate_field)
-    if separators and _is_set_expression(sentence[separators[-1].end() :]):
-        return expand_pending(split_at_matches(sentence, separators[-1:]), _translate_field)
+    for separator in get_pattern("clauseSeparator").finditer(fold_text(sentence)):
+        head, tail = sentence[: separator.start()], sentence[separator.end() :]
+        if _is_set_expression(head) or _is_set_expression(tail):
+            return expand_pending([*create_segments(head), Segment(", "), *create_segments(tail)], _translate_field)
     return None
 
 
@@ -74,15 +74,14 @@ def _is_set_expression(clause: str) -> bool:
 
 def _translate_part(part: str) -> list[Segment] | None:
     segments = translate_item(part)
-    if segments and part[0].islower():
-        return [segment._replace(text=lower_english_initial(segment.text)) for segment in segments]
-    return segments
+    return segments and [segment._replace(text=lower_english_initial(segment.text)) for segment in segments]
 
 
 def _translate_separators(segments: list[Segment]) -> list[Segment]:
-    """Translate the conjunctions and portion words in the finished segments."""
+    """Translate the conjunctions, portion words and percentages in the finished segments."""
 
     def translate_words(text: str) -> str:
+        text = get_pattern("turkishPercentage").sub(r"\1%", text)
         return get_pattern("letters").sub(lambda word: RULES.menu_words.get(fold_text(word[0]), word[0]), text)
 
     return [segment if segment.is_pending else Segment(translate_words(segment.text)) for segment in segments]
@@ -90,6 +89,10 @@ def _translate_separators(segments: list[Segment]) -> list[Segment]:
 
 def _split_at_pattern(text: str, pattern_name: str) -> list[Segment]:
     return split_at_matches(text, get_pattern(pattern_name).finditer(fold_text(text)))
+
+
+def _is_long_item(text: str) -> bool:
+    return _count_words(text) > MAX_UNKNOWN_ITEM_WORD_COUNT
 
 
 def _count_words(text: str) -> int:

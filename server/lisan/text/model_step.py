@@ -9,7 +9,8 @@ from lisan.text.cleanup import remove_added_dashes, remove_loops
 from lisan.text.diacritics import restore_diacritics
 from lisan.text.placeholders import Placeholders
 from lisan.text.rewrites import apply_rewrites, mask_dish_names
-from lisan.text.rules import get_pattern, has_letters
+from lisan.text.rules import RULES, get_pattern, has_letters
+from lisan.text.sentences import is_question
 
 SentenceTranslator = Callable[[Sequence[str], str, str], list[str]]
 
@@ -30,16 +31,20 @@ def translate_with_model(
     def run_model(texts: Iterable[str]) -> dict[str, str]:
         outputs = {text: text for text in texts}
         if pending := [text for text in outputs if has_letters(get_pattern("protectedToken").sub("", text))]:
-            outputs.update(zip(pending, translate_sentences(pending, source, target), strict=True))
-        return {text: _clean_output(output, text, target) for text, output in outputs.items()}
+            for text, output in zip(pending, translate_sentences(pending, source, target), strict=True):
+                outputs[text] = _clean_output(output, text, target)
+        return outputs
 
     inputs = [_prepare_input(sentence, source, target) for sentence in dict.fromkeys(sentences)]
     outputs = run_model(item.revealed for item in inputs)
     failures = [item for item in inputs if not item.placeholders.has_revealed_tokens(outputs[item.revealed])]
     retries = run_model(item.masked for item in failures)
-    return {
-        item.sentence: _finish_output(outputs[item.revealed], item, target, is_revealed=True) for item in inputs
-    } | {item.sentence: _finish_output(retries[item.masked], item, target, is_revealed=False) for item in failures}
+    translations = {}
+    for item in inputs:
+        is_revealed = item not in failures
+        output = outputs[item.revealed] if is_revealed else retries[item.masked]
+        translations[item.sentence] = _finish_output(output, item, source, target, is_revealed)
+    return translations
 
 
 def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
@@ -49,7 +54,9 @@ def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
         masked = mask_dish_names(recase_sentence(restore_diacritics(masked), source), placeholders)
     else:
         masked = recase_sentence(masked, source)
-    masked = apply_rewrites(masked, source, target, placeholders)
+    masked = apply_rewrites(masked, RULES.input_rewrites.get(f"{source}-{target}", []), placeholders)
+    if get_pattern("unpunctuatedEnding").search(masked) and is_question(masked, source):
+        masked += "?"
     return ModelInput(sentence, masked, placeholders.reveal_tokens(masked), placeholders)
 
 
@@ -57,7 +64,8 @@ def _clean_output(output: str, model_input: str, target: str) -> str:
     return remove_loops(remove_added_dashes(output, model_input, target), model_input).strip() or model_input
 
 
-def _finish_output(output: str, item: ModelInput, target: str, is_revealed: bool) -> str:
+def _finish_output(output: str, item: ModelInput, source: str, target: str, is_revealed: bool) -> str:
+    output = apply_rewrites(output, RULES.output_rewrites.get(f"{source}-{target}", []), item.placeholders)
     restored = item.placeholders.restore_values(output, target, is_revealed)
     needs_capital = item.sentence[0].isupper() and not get_pattern("protectedToken").match(restored)
     return capitalize_first(restored, target) if needs_capital else restored

@@ -6,8 +6,9 @@ from pydantic import Field, TypeAdapter
 
 from lisan.data_files import PACKAGE_DATA_DIRECTORY
 from lisan.schemas import CamelCaseModel
-from lisan.text.rules import RULES, compile_pattern, get_pattern
-from lisan.text.spelling import fold_text, is_spelling_of
+from lisan.text.rules import get_pattern
+from lisan.text.sentences import is_question
+from lisan.text.spelling import fold_case, is_spelling_of
 
 
 class Phrase(CamelCaseModel):
@@ -39,10 +40,7 @@ def load_phrases() -> list[Phrase]:
 
 
 def _create_phrase_key(text: str, language: str) -> str:
-    folded = fold_text(text).lower()
-    question_pattern = RULES.question_patterns.get(language, RULES.question_patterns["default"])
-    is_question = compile_pattern(question_pattern).search(folded)
-    return get_pattern("phrasePunctuation").sub("", folded) + ("?" if is_question else "")
+    return get_pattern("phrasePunctuation").sub("", fold_case(text)) + ("?" if is_question(text, language) else "")
 
 
 @cache

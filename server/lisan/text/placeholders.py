@@ -1,4 +1,4 @@
-"""Placeholders for the parts of a sentence that a model must not alter. The models copy `X1`, `X2`, … reliably."""
+"""Placeholders for the parts of a sentence that a model must not alter. The models copy `Z1`, `Z2`, … reliably."""
 
 from collections import Counter
 
@@ -20,7 +20,7 @@ class Placeholders:
 
     def add_value(self, value: str) -> str:
         """Return a new placeholder, which `restore_values` replaces with `value`."""
-        placeholder = f"X{len(self._values) + 1}"
+        placeholder = f"Z{len(self._values) + 1}"
         self._values[placeholder] = value
         return placeholder
 
@@ -49,7 +49,10 @@ class Placeholders:
             if match[1] not in remaining:
                 return "" if match[1] in self._values else match[0]
             value = remaining.pop(match[1])
-            return _attach_turkish_suffix(value, match[2]) if language == TURKISH else value + match[2]
+            if language == TURKISH:
+                return _attach_turkish_suffix(value, match[2])
+            # Any suffix but the possessive was copied from Turkish.
+            return value + (match[2] if match[2][1:] == "s" else "")
 
         restored = get_pattern("placeholder").sub(restore_value, output)
         return " ".join([*restored.split(), *remaining.values()])

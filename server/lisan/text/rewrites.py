@@ -1,20 +1,20 @@
-"""Edits of a source sentence that lead the model to the sense that a traveler means."""
+"""Edits of a sentence that select the sense that a traveler means."""
 
 from collections.abc import Iterable
 
 from lisan.text.casing import lower_english_initial
 from lisan.text.menu_items import find_terms
 from lisan.text.placeholders import Placeholders
-from lisan.text.rules import RULES, RewriteRule, compile_pattern, get_pattern
+from lisan.text.rules import RewriteRule, compile_pattern, get_pattern
 from lisan.text.spelling import fold_text
 
 # Shorter dish names, such as "çay" and "dolma", are known to the model or have another meaning.
 MIN_DISH_NAME_LENGTH = 9
 
 
-def apply_rewrites(sentence: str, source: str, target: str, placeholders: Placeholders) -> str:
+def apply_rewrites(sentence: str, rules: Iterable[RewriteRule], placeholders: Placeholders) -> str:
     folded = fold_text(sentence)
-    for rule in RULES.rewrites.get(f"{source}-{target}", []):
+    for rule in rules:
         matches = list(compile_pattern(rule.pattern).finditer(folded))
         if matches and _has_context(folded, rule):
             edits = [

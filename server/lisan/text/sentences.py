@@ -1,7 +1,7 @@
 """Sentence splitting in every script, and division of sentences that are too long for a model."""
 
 from lisan.text.rules import RULES, compile_pattern, get_pattern, is_listed
-from lisan.text.spelling import fold_text
+from lisan.text.spelling import fold_case
 
 # The number of characters before a full stop that are searched for an abbreviation.
 CONTEXT_LENGTH = 12
@@ -21,6 +21,12 @@ def split_sentences(line: str, language: str) -> list[str]:
     return [part for sentence in sentences for part in _divide_long_sentence(sentence, language)]
 
 
+def is_question(sentence: str, language: str) -> bool:
+    """Return whether `sentence` has a question mark, or the wording of a question in `language`."""
+    pattern = RULES.question_patterns.get(language, RULES.question_patterns["default"])
+    return compile_pattern(pattern).search(fold_case(sentence)) is not None
+
+
 def _is_sentence_boundary(before: str, next_character: str, language: str) -> bool:
     if get_pattern("openEnding").search(before):
         return not next_character.islower()
@@ -28,7 +34,7 @@ def _is_sentence_boundary(before: str, next_character: str, language: str) -> bo
         return False
     if language in RULES.ordinal_dot_languages and get_pattern("ordinal").search(before):
         return False
-    word = get_pattern("wordBeforeFullStop").search(fold_text(before))
+    word = get_pattern("wordBeforeFullStop").search(fold_case(before))
     if word and word[0] == "no":
         return not next_character.isdecimal()
     return not (word and is_listed(word[0], RULES.abbreviations, language))

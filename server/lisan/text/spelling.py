@@ -2,14 +2,13 @@
 
 import string
 
-import regex
+from lisan.text.rules import get_pattern
 
 TURKISH_LETTERS = frozenset("çğıöşüÇĞİÖŞÜ")
 
 _FOLDED_LETTERS = str.maketrans(
     "çğıöşüâîûÇĞİÖŞÜÂÎÛ’" + string.ascii_uppercase, "cgiosuaiucgiosuaiu'" + string.ascii_lowercase
 )
-_NON_ALPHANUMERIC = regex.compile(r"[^\p{L}\p{M}\p{N}]+")
 
 
 def fold_text(text: str) -> str:
@@ -17,13 +16,18 @@ def fold_text(text: str) -> str:
     return text.translate(_FOLDED_LETTERS)
 
 
+def fold_case(text: str) -> str:
+    """Like `fold_text`, and lower the letters of every other alphabet too."""
+    return fold_text(text).lower()
+
+
 def remove_punctuation(text: str) -> str:
     """Return only the letters and digits of `text`."""
-    return _NON_ALPHANUMERIC.sub("", text)
+    return get_pattern("nonAlphanumeric").sub("", text)
 
 
 def create_match_key(text: str) -> str:
-    return remove_punctuation(fold_text(text).lower())
+    return remove_punctuation(fold_case(text))
 
 
 def is_spelling_of(typed: str, spelling: str) -> bool:

@@ -1,0 +1,49 @@
+// Removal of what a model adds to its output: decoder loops and the dashes of subtitles.
+import { getTextRules } from '../../constants/languageData';
+import { findMatches, getPattern, replaceMatches } from './rules';
+import { createMatchKey, foldCase } from './spelling';
+
+/** Reduces repeated words to one occurrence, unless the source repeats words too or the language doubles them. */
+export function removeLoops(output, sourceSentence) {
+  return findLoops(output)
+    .filter(
+      loop => loop.count > getMaxRepeatCount(loop, output, sourceSentence),
+    )
+    .reduceRight(
+      (text, { unit, start, end }) =>
+        text.slice(0, start + unit.length) +
+        replaceMatches('loopRemainder', text.slice(end), ''),
+      output,
+    );
+}
+
+export function removeAddedDashes(output, sourceSentence, language) {
+  const leadingDash = getPattern('leadingDash');
+  const trimmed = leadingDash.test(sourceSentence)
+    ? output
+    : output.replace(leadingDash, '');
+  if (getPattern('dash').test(sourceSentence)) {
+    return trimmed;
+  }
+  const cleaned = replaceMatches('dialogueDash', trimmed, '');
+  // In these languages a dash replaces the verb "to be".
+  return getTextRules().copulaDashLanguages.includes(language)
+    ? cleaned
+    : replaceMatches('innerDash', cleaned, ', ');
+}
+
+function findLoops(text) {
+  return findMatches(getPattern('repetition'), foldCase(text)).map(match => {
+    const unit = match.groups[0] ?? match.groups[1];
+    return { ...match, unit, count: match.text.split(unit).length - 1 };
+  });
+}
+
+function getMaxRepeatCount(loop, output, sourceSentence) {
+  const sourceCounts = findLoops(sourceSentence).map(({ count }) => count);
+  const isWholeOutput = createMatchKey(loop.text) === createMatchKey(output);
+  // Inside a longer sentence, a doubled word is usually grammar: "had had", "yavaş yavaş".
+  const canBeDoubled =
+    getTextRules().reduplicatedWords.includes(loop.unit) || !isWholeOutput;
+  return Math.max(canBeDoubled ? 2 : 1, ...sourceCounts);
+}

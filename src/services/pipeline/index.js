@@ -1,0 +1,86 @@
+// Translation of whole texts, through English. server/lisan/text/ has the same steps in Python.
+import { getTextRules } from '../../constants/languageData';
+import { ENGLISH, TURKISH } from '../../constants/languages';
+import { findDishByEnglishName } from './glossary';
+import { splitLayout } from './layout';
+import { translateItem } from './menuItems';
+import { translateLine } from './menuLines';
+import { translateWithModel } from './modelStep';
+import { normalizeText } from './normalization';
+import { translatePhrase } from './phrasebook';
+import { getPattern } from './rules';
+import { createSegments, expandPending, listPendingTexts } from './segment';
+import { splitSentences } from './sentences';
+
+/**
+ * Translates `texts` and keeps their layout. Resolves to `[{ translatedText, glossaryId }]`.
+ *
+ * `translateSentences(sentences, source, target)` is called only if a sentence needs a model.
+ * `diacritics` is the content of turkish_diacritics.json, or null to leave Turkish as it was typed.
+ */
+export async function translateTexts(options) {
+  const { texts, source, target } = options;
+  if (source !== ENGLISH && target !== ENGLISH) {
+    return translateThroughEnglish(options);
+  }
+  const documents = texts.map(text => segmentText(text, source, target));
+  const sentences = documents.flatMap(listPendingTexts);
+  const outputs = await translateWithModel(sentences, options);
+  return documents.map(segments => joinSegments(segments, outputs));
+}
+
+async function translateThroughEnglish(options) {
+  const pivots = await translateTexts({ ...options, target: ENGLISH });
+  const texts = pivots.map(({ translatedText }) => translatedText);
+  const results = await translateTexts({ ...options, texts, source: ENGLISH });
+  return results.map(({ translatedText, glossaryId }, index) => ({
+    translatedText,
+    glossaryId: pivots[index].glossaryId ?? glossaryId,
+  }));
+}
+
+/** Splits `text`, and translates the segments that the phrasebook or the glossary knows. */
+function segmentText(text, source, target) {
+  const lookUp = part => findTranslation(part, source, target);
+  let segments = splitLayout(normalizeText(text), source);
+  // An entry can span several sentences, so lookup runs both before and after sentence splitting.
+  segments = expandPending(segments, lookUp);
+  segments = expandPending(segments, line => splitLine(line, source, target));
+  segments = expandPending(segments, lookUp);
+  return source === TURKISH ? expandPending(segments, translateLine) : segments;
+}
+
+function findTranslation(text, source, target) {
+  const phrase = translatePhrase(text, source, target);
+  if (phrase) {
+    return [{ text: phrase }];
+  }
+  if (source === TURKISH) {
+    return translateItem(text);
+  }
+  const dish =
+    target === TURKISH &&
+    getPattern('plainName').test(text) &&
+    findDishByEnglishName(text);
+  return dish ? [{ text: dish.turkish, glossaryId: dish.id }] : null;
+}
+
+function splitLine(line, source, target) {
+  const isUnspaced = getTextRules().unspacedLanguages.includes(target);
+  const separator = { text: isUnspaced ? '' : ' ' };
+  return splitSentences(line, source)
+    .flatMap(sentence => [separator, ...createSegments(sentence)])
+    .slice(1);
+}
+
+function joinSegments(segments, outputs) {
+  const matches = segments.filter(({ glossaryId }) => glossaryId);
+  const isOneEntry =
+    matches.length === 1 && listPendingTexts(segments).length === 0;
+  return {
+    translatedText: segments
+      .map(({ text, isPending }) => (isPending ? outputs.get(text) : text))
+      .join(''),
+    glossaryId: isOneEntry ? matches[0].glossaryId : null,
+  };
+}

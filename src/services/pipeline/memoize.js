@@ -1,0 +1,10 @@
+/** Caches the results of `compute`, which takes at most one argument. */
+export function memoize(compute) {
+  const results = new Map();
+  return key => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+}

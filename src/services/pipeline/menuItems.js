@@ -1,0 +1,87 @@
+// English names for a glossary entry with its modifiers, such as "Ev yapımı kaşarlı köfte".
+import { ENGLISH } from '../../constants/languages';
+import { capitalizeFirst, lowerEnglishInitial } from './casing';
+import { findGlossaryEntry } from './glossary';
+import { findMatches, getPattern } from './rules';
+
+const MAX_TERM_WORD_COUNT = 4;
+const MAX_ITEM_WORD_COUNT = 8;
+
+/** Translates an entry, alone or with modifiers, and keeps the punctuation around it. Returns null for other text. */
+export function translateItem(text) {
+  const [core] = findMatches(getPattern('phraseCore'), text);
+  const [prefix, suffix] = [text.slice(0, core.start), text.slice(core.end)];
+  const entry = findGlossaryEntry(core.text);
+  if (entry) {
+    return [{ text: prefix + entry.english + suffix, glossaryId: entry.id }];
+  }
+  // A modifier can change what a dish contains, so the dish's glossary ID does not apply.
+  const name = composeName(core.text, suffix !== '');
+  return name ? [{ text: prefix + name + suffix }] : null;
+}
+
+/** Returns the glossary entries in `text` as `{ entry, start, end }`, from left to right, the longest at each word. */
+export function findTerms(text) {
+  const terms = [];
+  for (const run of findMatches(getPattern('wordRun'), text)) {
+    const words = run.text.split(' ');
+    let { start } = run;
+    while (words.length > 0) {
+      const { entry, wordCount } = findLeadingEntry(words);
+      const end = start + words.splice(0, wordCount).join(' ').length;
+      if (entry) {
+        terms.push({ entry, start, end });
+      }
+      start = end + 1;
+    }
+  }
+  return terms;
+}
+
+function findLeadingEntry(words) {
+  const maxWordCount = Math.min(MAX_TERM_WORD_COUNT, words.length);
+  for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
+    const entry = findGlossaryEntry(words.slice(0, wordCount).join(' '));
+    if (entry) {
+      return { entry, wordCount };
+    }
+  }
+  return { entry: null, wordCount: 1 };
+}
+
+function composeName(text, isSentence) {
+  if (text.split(' ').length > MAX_ITEM_WORD_COUNT) {
+    return null;
+  }
+  const terms = findTerms(text);
+  if (
+    terms.map(({ start, end }) => text.slice(start, end)).join(' ') !== text
+  ) {
+    return null;
+  }
+  const names = terms.map(({ entry }) => lowerEnglishInitial(entry.english));
+  const adjectives = names.filter(name =>
+    getPattern('englishAdjective').test(name),
+  );
+  const complements = names.filter(name =>
+    getPattern('englishComplement').test(name),
+  );
+  const nouns = names.filter(
+    name => ![...adjectives, ...complements].includes(name),
+  );
+  // In a sentence, a modifier after the noun is its predicate: "Çorba tuzlu." means that the soup is salty.
+  if (nouns.length !== 1 || (isSentence && nouns[0] !== names.at(-1))) {
+    return null;
+  }
+  const name = complements.reduce(
+    appendComplement,
+    [...adjectives, ...nouns].join(' '),
+  );
+  return capitalizeFirst(name, ENGLISH);
+}
+
+function appendComplement(name, complement) {
+  const continuesList =
+    complement.startsWith('with ') && name.includes(' with ');
+  return `${name} ${continuesList ? complement.replace('with', 'and') : complement}`;
+}
