@@ -7,7 +7,7 @@ from lisan.languages import TURKISH
 from lisan.translation.language_evidence import LanguageEvidence
 
 # A block with a smaller margin could be in either language, and follows the image's majority.
-MIN_BLOCK_MARGIN = 1.5
+MIN_BLOCK_MARGIN = 1.0
 # A bilingual image has about as many Turkish blocks as others, though a dish's name is shorter than its explanation.
 MIN_BILINGUAL_BLOCK_RATIO = 2 / 3
 MIN_BILINGUAL_LETTER_RATIO = 1 / 6
@@ -36,10 +36,12 @@ def plan_batch(texts: Sequence[str], source: str, target: str) -> BatchPlan:
 
 
 def _detect_block_language(text: str, source: str, target: str) -> str | None:
-    margin = LanguageEvidence(text).compare_languages(source, target)
-    if abs(margin) < MIN_BLOCK_MARGIN:
-        return None
-    return source if margin > 0 else target
+    evidence = LanguageEvidence(text)
+    margin = evidence.compare_languages(source, target)
+    language, other_language = (source, target) if margin > 0 else (target, source)
+    # "Pide" is far more frequent in Spanish, yet on a Turkish menu it is a dish.
+    is_homograph = other_language == TURKISH and evidence.glossary_entry is not None
+    return None if is_homograph or abs(margin) < MIN_BLOCK_MARGIN else language
 
 
 def _choose_image_language(letter_counts: dict[str, list[int]]) -> str:

@@ -1,6 +1,6 @@
 """Language detection, biased towards the language pair that the user selected."""
 
-from lisan.languages import ENGLISH, LANGUAGES
+from lisan.languages import ENGLISH, LANGUAGES, TURKISH
 from lisan.translation.language_evidence import LanguageEvidence
 
 # A language must make up a difference in prior with its margin in `LanguageEvidence.compare_languages`.
@@ -26,3 +26,8 @@ def detect_language(text: str, source: str, target: str) -> str:
         if evidence.compare_languages(language, best_language) > priors[best_language] - priors[language]:
             best_language = language
     return best_language
+
+
+def preload_detection_models() -> None:
+    """Spare the first request about a second of loading. Other languages' word lists load quickly on demand."""
+    detect_language("merhaba", ENGLISH, TURKISH)

@@ -1,21 +1,24 @@
-"""Evidence for the language of a text: its scripts, its character n-grams and its words.
+"""Evidence for the language of a text: its scripts, character n-grams, words and known phrases.
 
-N-grams identify a sentence in any supported language, but misjudge one single word in ten. Word lists correct that.
+N-grams identify a sentence in any supported language, but misjudge one single word in ten. The other evidence corrects
+that. `python -m benchmarks.detection` measures the effect of a changed weight.
 """
 
 import math
-import unicodedata
 from functools import cache
 
 import regex
 from py3langid.langid import MODEL_FILE, LanguageIdentifier  # type: ignore[import-untyped]
 
-from lisan.languages import ENGLISH, LANGUAGES, TURKISH
-from lisan.text.spelling import to_turkish_lower_case
+from lisan.languages import LANGUAGES, TURKISH
+from lisan.text.glossary import find_glossary_entry
+from lisan.text.phrasebook import translate_phrase
+from lisan.translation.text_sample import extract_sample
 from lisan.translation.word_frequencies import load_word_frequencies
 
 NGRAM_WEIGHT = 0.5
 NGRAM_WEIGHT_WITHOUT_WORD_LIST = 1.5
+KNOWN_PHRASE_SCORE = 4.0
 UNLISTED_WORD_FREQUENCY = 2.0
 FREQUENCY_WITHOUT_WORD_LIST = 3.0
 MIN_COMMON_WORD_FREQUENCY = 3.75
@@ -33,26 +36,15 @@ _SCRIPT_PATTERNS = {
 }
 # Each of these character sets lacks the characters that only the other form of Chinese uses.
 _CHINESE_ENCODINGS = {"zh-Hans": "gb2312", "zh-Hant": "big5"}
-_LANGUAGE_NEUTRAL_TEXT = regex.compile(
-    r"(?:https?://|www\.)[!-~]+|(?<![\w.+-])[\w.+-]*+@[!-~]+|(?<!\p{L})(?:tl|kg|gr|ml|cl|lt|cm|km)(?!\p{L})",
-    regex.IGNORECASE,
-)
-_WORD = regex.compile(r"\p{L}[\p{L}\p{M}]*(?:'\p{L}+)?")
-# A word in lower case or in another script shows that the capitals are not those of a title.
-_SENTENCE_CASE_MARKER = regex.compile(r"(?<!\S)\p{Ll}|(?!\p{Latin})\p{L}")
-_NAME = regex.compile(r"(?<=[\p{L}\p{M},] )(?=\p{Latin})\p{Lu}\p{Ll}+(?![\p{Ll}'])")
-_TURKISH_ONLY_LETTER = regex.compile("[ĞİŞ]")
 
 
 class LanguageEvidence:
     def __init__(self, text: str) -> None:
-        self._sample = _extract_sample(text)
+        self._text = text.strip()
+        self._sample = extract_sample(text)
         self._words = self._sample.casefold().split()
-        scripts = {script for script, pattern in _SCRIPT_PATTERNS.items() if pattern.search(self._sample)}
-        label_scores = _compute_ngram_scores(self._sample)
-        self._ngram_scores = {
-            code: label_scores[label] for code, label in _IDENTIFIER_LABELS.items() if _UNICODE_SCRIPTS[code] & scripts
-        }
+        self._ngram_scores = _compute_ngram_scores(self._sample)
+        self.glossary_entry = find_glossary_entry(self._sample)
 
     def rank_languages(self) -> list[str]:
         """Return the languages whose script occurs in the text, best n-gram match first."""
@@ -67,16 +59,29 @@ class LanguageEvidence:
         if {first, second} == _CHINESE_ENCODINGS.keys():
             return self._count_encodable_bytes(first) - self._count_encodable_bytes(second)
 
+        phrase_margin = self._score_known_phrase(first, second) - self._score_known_phrase(second, first)
         ngram_margin = self._ngram_scores[first] - self._ngram_scores[second]
         word_margin = self._sum_word_frequencies(first) - self._sum_word_frequencies(second)
         if load_word_frequencies(first) and load_word_frequencies(second):
-            return NGRAM_WEIGHT * ngram_margin + word_margin
+            return phrase_margin + NGRAM_WEIGHT * ngram_margin + word_margin
         # An assumed frequency must not add up over a long text.
-        return NGRAM_WEIGHT_WITHOUT_WORD_LIST * ngram_margin + word_margin / len(self._words)
+        return phrase_margin + NGRAM_WEIGHT_WITHOUT_WORD_LIST * ngram_margin + word_margin / len(self._words)
 
     def has_only_common_words(self, language: str) -> bool:
         frequencies = load_word_frequencies(language)
         return all(frequencies.get(word, 0) >= MIN_COMMON_WORD_FREQUENCY for word in self._words)
+
+    def _score_known_phrase(self, language: str, other_language: str) -> float:
+        if language != TURKISH and not load_word_frequencies(other_language):
+            # No word list could show that "Por favor" is Galician as well as Spanish.
+            return 0
+        if translate_phrase(self._text, language, TURKISH):
+            return KNOWN_PHRASE_SCORE
+        if language != TURKISH or self.glossary_entry is None:
+            return 0
+        # The glossary also holds loanwords ("Espresso") and homographs ("Pasta").
+        is_shared = self.glossary_entry.english.lower() == self._sample or self.has_only_common_words(other_language)
+        return 0 if is_shared else KNOWN_PHRASE_SCORE
 
     def _sum_word_frequencies(self, language: str) -> float:
         frequencies = load_word_frequencies(language)
@@ -87,11 +92,15 @@ class LanguageEvidence:
         return len(self._sample.encode(_CHINESE_ENCODINGS[language], errors="ignore"))
 
 
-def load_detection_models() -> None:
-    """Load what takes long enough for a first request to notice."""
-    _load_identifier()
-    load_word_frequencies(TURKISH)
-    load_word_frequencies(ENGLISH)
+def _compute_ngram_scores(sample: str) -> dict[str, float]:
+    """Return a log-likelihood for each language whose script occurs in `sample`."""
+    scripts = {script for script, pattern in _SCRIPT_PATTERNS.items() if pattern.search(sample)}
+    # The spaces give the first and the last word their boundary n-grams.
+    encoded_sample = f" {sample} ".encode()
+    scores = dict(_load_identifier().rank(encoded_sample))
+    # Overlapping n-grams are not independent. py3langid calibrates its probabilities with the same divisor.
+    divisor = math.sqrt(len(encoded_sample))
+    return {code: scores[_IDENTIFIER_LABELS[code]] / divisor for code in LANGUAGES if _UNICODE_SCRIPTS[code] & scripts}
 
 
 @cache
@@ -99,22 +108,3 @@ def _load_identifier() -> LanguageIdentifier:
     identifier = LanguageIdentifier.from_model_file(MODEL_FILE)
     identifier.set_languages(_IDENTIFIER_LABELS.values())
     return identifier
-
-
-def _compute_ngram_scores(sample: str) -> dict[str, float]:
-    # The spaces give the first and the last word their boundary n-grams.
-    data = f" {sample} ".encode()
-    # Overlapping n-grams are not independent. py3langid calibrates its probabilities with the same divisor.
-    temperature = math.sqrt(len(data))
-    return {label: score / temperature for label, score in _load_identifier().rank(data)}
-
-
-def _extract_sample(text: str) -> str:
-    """Return the words of `text` that tell its language, in lower case."""
-    text = _LANGUAGE_NEUTRAL_TEXT.sub(" ", unicodedata.normalize("NFC", text).replace("’", "'"))
-    if _SENTENCE_CASE_MARKER.search(text):
-        # "I want Adana Kebap" is English, and "Hilton Garden Inn nerede?" is Turkish.
-        text = _NAME.sub("", text)
-    if text.isupper() and _TURKISH_ONLY_LETTER.search(text):
-        text = to_turkish_lower_case(text)
-    return " ".join(_WORD.findall(text.replace("İ", "i").lower()))

@@ -10,8 +10,7 @@ from lisan.executor import BoundedExecutor, OverloadedError
 from lisan.languages import ENGLISH
 from lisan.resources import Resources
 from lisan.translation.batch_plan import BatchPlan, plan_batch
-from lisan.translation.detection import detect_language
-from lisan.translation.language_evidence import load_detection_models
+from lisan.translation.detection import detect_language, preload_detection_models
 from lisan.translation.pipeline import translate_texts
 from lisan.translation.schemas import (
     BatchTranslateRequest,
@@ -36,7 +35,7 @@ class TranslationService:
 
     def __init__(self, resources: Resources) -> None:
         self._engine = TranslationEngine(resources)
-        load_detection_models()
+        preload_detection_models()
         thread_count = resources.settings.translation_thread_count
         self._short_executor = BoundedExecutor(
             thread_count, thread_count * MAX_PENDING_SHORT_REQUESTS_PER_THREAD, "short translation"

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 
@@ -36,6 +38,13 @@ class TestWithRealModels:
 
         assert response.json()["translatedText"] == "Kardeşim Madrid'de yaşıyor."
 
+    def test_text_in_a_third_language_is_translated_into_the_target(self, client, require_model):
+        require_model("es", "en")
+
+        body = post_text(client, "Mi hermano vive en Madrid.", detect=True).json()
+
+        assert (body["detectedLang"], body["translatedText"]) == ("es", "Kardeşim Madrid'de yaşıyor.")
+
     def test_batch_reverses_the_direction_for_an_image_in_the_target_language(self, client):
         body = post_batch(client, ["Günün çorbası", "Izgara köfte", "Welcome"]).json()
 
@@ -71,6 +80,22 @@ def test_batch_rejects_an_invalid_request(client, texts, expected_code):
     response = post_batch(client, texts)
 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
+
+
+@pytest.mark.usefixtures("engine")
+def test_batch_without_detection_keeps_the_direction(client):
+    body = post_batch(client, ["Günün çorbası"], detect=False).json()
+
+    assert (body["source"], body["target"]) == ("en", "tr")
+
+
+@pytest.mark.usefixtures("engine")
+def test_batch_drops_a_lone_surrogate_from_an_untranslated_text(client):
+    body = {"texts": ["Günün çorbası", "Welcome\ud83d"], "source": "tr", "target": "en", "detect": True}
+
+    response = client.post("/translate/batch", content=json.dumps(body), headers={"Content-Type": "application/json"})
+
+    assert response.json()["translations"][1]["translatedText"] == "Welcome"
 
 
 def test_translate_requires_an_install_id(client):
