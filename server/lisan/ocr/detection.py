@@ -1,6 +1,7 @@
 """Detection of text lines, in any script."""
 
 import math
+from typing import TYPE_CHECKING, cast
 
 import cv2
 import numpy as np
@@ -8,6 +9,9 @@ from cv2.typing import MatLike
 
 from lisan.ocr.geometry import Rectangle, resize_pixels
 from lisan.ocr.models import load_detector
+
+if TYPE_CHECKING:
+    from rapidocr.ch_ppocr_det.utils import TextDetOutput
 
 # The detector's time and memory are proportional to its input's area.
 INPUT_PIXEL_COUNT = 700_000
@@ -20,7 +24,7 @@ def detect_lines(pixels: MatLike) -> list[Rectangle]:
     size = np.array(pixels.shape[1::-1])
     scale = min(MAX_SCALE, math.sqrt(INPUT_PIXEL_COUNT / size.prod()))
     input_size = np.maximum(1, np.round(size * scale / INPUT_SIDE_MULTIPLE)).astype(int) * INPUT_SIDE_MULTIPLE
-    quadrilaterals = load_detector()(resize_pixels(pixels, *input_size)).boxes
+    quadrilaterals = cast("TextDetOutput", load_detector()(resize_pixels(pixels, *input_size))).boxes
     if quadrilaterals is None:
         return []
     rotated_boxes = (cv2.minAreaRect((corners * size / input_size).astype(np.float32)) for corners in quadrilaterals)

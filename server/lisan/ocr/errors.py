@@ -5,11 +5,6 @@ from http import HTTPStatus
 from lisan.errors import InvalidRequestError, LisanError
 
 
-class ImageTooLargeError(LisanError):
-    code = "image_too_large"
-    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-
-
 class UnsupportedImageError(LisanError):
     code = "unsupported_image"
     status_code = HTTPStatus.UNSUPPORTED_MEDIA_TYPE

@@ -1,30 +1,56 @@
 """Recognition of one image, from its bytes to its text blocks."""
 
-from collections.abc import Sequence
-from itertools import groupby
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import closing, contextmanager
+from functools import cache
 
-import numpy as np
-import regex
+from cv2.typing import MatLike
 
 from lisan.ocr.detection import detect_lines
-from lisan.ocr.geometry import Rectangle, crop_rectangle, normalize_angle, resize_pixels
+from lisan.ocr.geometry import Rectangle, crop_rectangle, normalize_angle
 from lisan.ocr.images import decode_image
-from lisan.ocr.models import load_alphabet, load_recognizer
+from lisan.ocr.layout import enclose_block, group_into_blocks
+from lisan.ocr.lines import create_lines
+from lisan.ocr.orientation import find_page_angle, orient_line
+from lisan.ocr.paddle import PaddleRecognizer
+from lisan.ocr.paragraphs import join_lines
 from lisan.ocr.schemas import OcrResponse, TextBlock, TextBox
+from lisan.ocr.scripts import merge_readings
+from lisan.ocr.tesseract import TESSERACT_NAMES, TesseractRecognizer
+from lisan.ocr.words import Word
 from lisan.settings import Settings
 
 
 def recognize_image(content: bytes, languages: Sequence[str], settings: Settings) -> OcrResponse:
     image = decode_image(content)
-    blocks = []
-    for area in detect_lines(image.pixels):
-        rectangle = area.orient_towards(0)
-        crop = resize_pixels(crop_rectangle(image.pixels, rectangle), max(16, round(48 * rectangle.aspect_ratio)), 48)
-        probabilities = load_recognizer().run(None, {"x": crop.transpose(2, 0, 1)[None] / np.float32(127.5) - 1})[0][0]
-        text = "".join(load_alphabet()[index] for index, _ in groupby(probabilities.argmax(axis=1)))
-        if text := regex.sub(r"(?<=\d ?)[t七も]$", "₺", regex.sub(r"[.…]{2,}", " ", text).strip()):
-            blocks.append(TextBlock(text=text, box=_create_box(rectangle, image.downscale_factor), line_count=1))
+    areas = detect_lines(image.pixels)
+    with _open_recognizer(languages, settings) as read_crop:
+        read_words = cache(lambda rectangle: read_crop(crop_rectangle(image.pixels, rectangle)))
+        page_angle = find_page_angle(areas, read_words)
+        rectangles = [orient_line(area, page_angle, read_words) for area in areas]
+        lines = [line for rectangle in rectangles for line in create_lines(rectangle, read_words(rectangle))]
+    # Wheels and poles resemble digits. A lone digit is credible only beside other text.
+    if all(len(line.text) == 1 and line.text.isdigit() for line in lines):
+        lines = []
+
+    blocks = [
+        TextBlock(
+            text=join_lines(block), box=_create_box(enclose_block(block), image.downscale_factor), line_count=len(block)
+        )
+        for block in group_into_blocks(lines, page_angle)
+    ]
     return OcrResponse(width=image.width, height=image.height, blocks=blocks)
+
+
+@contextmanager
+def _open_recognizer(languages: Sequence[str], settings: Settings) -> Iterator[Callable[[MatLike], list[Word]]]:
+    paddle = PaddleRecognizer([code for code in languages if code not in TESSERACT_NAMES])
+    tesseract_languages = [code for code in languages if code in TESSERACT_NAMES]
+    if not tesseract_languages:
+        yield paddle.read_words
+        return
+    with closing(TesseractRecognizer(tesseract_languages, settings)) as tesseract:
+        yield lambda crop: merge_readings(paddle.read_words(crop), tesseract.read_words(crop), paddle.is_known_word)
 
 
 def _create_box(rectangle: Rectangle, scale: float) -> TextBox:

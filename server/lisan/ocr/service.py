@@ -2,9 +2,8 @@
 
 from collections.abc import Sequence
 
-from lisan.errors import InvalidRequestError
+from lisan.errors import ImageTooLargeError, InvalidRequestError
 from lisan.executor import BoundedExecutor
-from lisan.ocr.errors import ImageTooLargeError
 from lisan.ocr.pipeline import recognize_image
 from lisan.ocr.schemas import OcrResponse
 from lisan.ocr.tesseract import require_language_data

@@ -3,7 +3,14 @@
 from collections.abc import Sequence
 from pathlib import Path
 
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from tesserocr import OEM, PSM, PyTessBaseAPI
+
 from lisan.ocr.errors import OcrLanguageUnavailableError
+from lisan.ocr.geometry import resize_pixels
+from lisan.ocr.words import Word, get_mean_confidence, score_reading
 from lisan.settings import Settings
 
 TESSERACT_NAMES = {
@@ -18,6 +25,13 @@ SYSTEM_DATA_DIRECTORIES = (
     Path("/opt/homebrew/share/tessdata"),
     Path("/usr/local/share/tessdata"),
 )
+# Tesseract reports each syllable of these as a word. The setting that corrects this breaks right-to-left spacing.
+SYLLABIC_LANGUAGES = {"ko", "th"}
+INPUT_HEIGHT = 56
+MARGIN_WIDTH = 12
+# Each attempt is a page segmentation mode and a horizontal scale.
+ATTEMPTS = ((PSM.SINGLE_LINE, 1.2), (PSM.RAW_LINE, 1.2), (PSM.SINGLE_LINE, 1.7))
+SUFFICIENT_CONFIDENCE = 0.85
 
 
 def find_data_directory(settings: Settings) -> Path:
@@ -35,3 +49,69 @@ def require_language_data(languages: Sequence[str], settings: Settings) -> None:
     for code in list_missing_languages(settings):
         if code in languages:
             raise OcrLanguageUnavailableError(f"language {code} needs Tesseract's {TESSERACT_NAMES[code]}.traineddata")
+
+
+class TesseractRecognizer:
+    """Reads lines in `languages`, which are keys of `TESSERACT_NAMES`. An instance is not thread-safe."""
+
+    def __init__(self, languages: Sequence[str], settings: Settings) -> None:
+        names = "+".join(TESSERACT_NAMES[code] for code in languages)
+        self._api = PyTessBaseAPI(str(find_data_directory(settings)), names, oem=OEM.LSTM_ONLY)
+        self._api.SetVariable("invert_threshold", "0")
+        if not SYLLABIC_LANGUAGES.isdisjoint(languages):
+            self._api.SetVariable("preserve_interword_spaces", "1")
+
+    def read_words(self, crop: MatLike) -> list[Word]:
+        readings = []
+        for segmentation_mode, horizontal_scale in ATTEMPTS:
+            self._api.SetPageSegMode(segmentation_mode)
+            width = round(crop.shape[1] * horizontal_scale * INPUT_HEIGHT / crop.shape[0])
+            words = self._recognize_line(_convert_to_dark_on_light(resize_pixels(crop, width, INPUT_HEIGHT)))
+            readings.append(words)
+            if get_mean_confidence(words) >= SUFFICIENT_CONFIDENCE:
+                break
+        return max(readings, key=score_reading)
+
+    def close(self) -> None:
+        self._api.End()
+
+    def _recognize_line(self, gray: MatLike) -> list[Word]:
+        padded = np.pad(gray, MARGIN_WIDTH, constant_values=np.percentile(gray, 70))
+        height, width = padded.shape
+        self._api.SetImageBytes(padded.tobytes(), width, height, 1, width)
+        line_text = self._api.GetUTF8Text()
+        # Unlike tesserocr's result iterator, the TSV output has right-to-left words in logical order.
+        rows = (row.split("\t")[-6:] for row in self._api.GetTSVText(0).splitlines())
+        fragments = []
+        for left, _, fragment_width, _, confidence, text in rows:
+            if text.strip():
+                start = (int(left) - MARGIN_WIDTH) / gray.shape[1]
+                end = start + int(fragment_width) / gray.shape[1]
+                fragments.append(Word(text.strip(), start, end, float(confidence) / 100))
+        return _join_fragments(fragments, line_text)
+
+
+def _join_fragments(fragments: Sequence[Word], line_text: str) -> list[Word]:
+    """Join the fragments that `line_text` does not separate."""
+    groups: list[list[Word]] = []
+    for fragment in fragments:
+        separator, _, line_text = line_text.partition(fragment.text)
+        if separator or not groups:
+            groups.append([])
+        groups[-1].append(fragment)
+    return [
+        Word(
+            text="".join(fragment.text for fragment in group),
+            start=max(0, min(fragment.start for fragment in group)),
+            end=min(1, max(fragment.end for fragment in group)),
+            confidence=get_mean_confidence(group),
+        )
+        for group in groups
+    ]
+
+
+def _convert_to_dark_on_light(crop: MatLike) -> MatLike:
+    gray = cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY)
+    gray = cv2.normalize(gray, gray, 0, 255, cv2.NORM_MINMAX)
+    # The top and bottom rows are mostly background.
+    return cv2.bitwise_not(gray) if gray[[0, 1, -2, -1]].mean() < gray.mean() else gray

@@ -1,5 +1,6 @@
 """The recognizers' common output."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 
@@ -11,3 +12,17 @@ class Word:
     end: float
     confidence: float
     """From 0 to 1."""
+
+    @property
+    def center(self) -> float:
+        return (self.start + self.end) / 2
+
+
+def get_mean_confidence(words: Sequence[Word]) -> float:
+    """Return the mean over all characters, or 0 if there are none."""
+    return sum(word.confidence * len(word.text) for word in words) / max(1, sum(len(word.text) for word in words))
+
+
+def score_reading(words: Sequence[Word]) -> float:
+    """Rank alternative readings of one area. A few certain characters outweigh many doubtful ones."""
+    return sum(word.confidence**4 * len(word.text) for word in words)

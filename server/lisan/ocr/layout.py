@@ -1,0 +1,102 @@
+"""Grouping of lines into blocks, and the blocks' reading order."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import replace
+
+from lisan.ocr.geometry import Rectangle, enclose_rectangles, normalize_angle
+from lisan.ocr.lines import Line
+from lisan.ocr.paragraphs import split_into_paragraphs
+from lisan.ocr.reading_order import sort_in_reading_order
+
+# Distances are in line heights.
+MAX_ROW_OFFSET = 0.9
+ROW_OFFSET_WEIGHT = 8
+LINE_SPACING_RANGE = (0.4, 1.7)
+MAX_ALIGNMENT_ERROR = 1.5
+MAX_HEIGHT_RATIO = 1.6
+MAX_ANGLE_DIFFERENCE = 12
+MIN_RELIABLE_ASPECT_RATIO = 4
+
+
+def group_into_blocks(lines: Sequence[Line], page_angle: float) -> list[list[Line]]:
+    """Return the blocks in reading order. A price is its own block, directly after the item on its row."""
+    lines = _straighten_short_lines(lines)
+    items = [line for line in lines if not line.is_price]
+    prices_by_item: dict[Line, list[Line]] = {}
+    rows = []
+    for price in (line for line in lines if line.is_price):
+        if item := _find_priced_item(price, items):
+            prices_by_item.setdefault(item, []).append(price)
+        else:
+            rows.append([[price]])
+
+    for stack in _create_stacks(items, set(prices_by_item), page_angle):
+        for paragraph in split_into_paragraphs(stack):
+            prices = sorted(
+                prices_by_item.get(paragraph[-1], []), key=lambda line: line.rectangle.get_bounds(page_angle)
+            )
+            rows.append([paragraph, *([price] for price in prices)])
+
+    areas = [enclose_rectangles((line.rectangle for block in row for line in block), page_angle) for row in rows]
+    return [block for index in sort_in_reading_order(areas) for block in rows[index]]
+
+
+def enclose_block(block: Sequence[Line]) -> Rectangle:
+    rectangles = [line.rectangle for line in block]
+    return enclose_rectangles(rectangles, max(rectangles, key=lambda rectangle: rectangle.width).angle)
+
+
+def _straighten_short_lines(lines: Sequence[Line]) -> list[Line]:
+    """Give each line the angle of the nearest long line, because ascenders and descenders tilt a short one."""
+    references = [line.rectangle for line in lines if line.rectangle.aspect_ratio >= MIN_RELIABLE_ASPECT_RATIO]
+
+    def straighten(rectangle: Rectangle) -> Rectangle:
+        candidates = (reference for reference in references if _is_parallel(reference, rectangle))
+        nearest = min(candidates, key=lambda other: math.hypot(*rectangle.get_offset(other)), default=rectangle)
+        return replace(rectangle, angle=nearest.angle)
+
+    return [Line(line.text, straighten(line.rectangle)) for line in lines]
+
+
+def _find_priced_item(price: Line, items: Sequence[Line]) -> Line | None:
+    """Return the nearest item to the left of `price` on the same row."""
+    distances = {}
+    for item in items:
+        x, y = item.rectangle.get_offset(price.rectangle)
+        if x > item.rectangle.width / 2 and abs(y) < MAX_ROW_OFFSET * max(
+            item.rectangle.height, price.rectangle.height
+        ):
+            # Left edges are compared, so that a long item on an adjacent row is not nearer than a short one.
+            distances[item] = x + item.rectangle.width / 2 + ROW_OFFSET_WEIGHT * abs(y)
+    return min(distances, key=distances.__getitem__, default=None)
+
+
+def _create_stacks(lines: Sequence[Line], priced_lines: set[Line], page_angle: float) -> list[list[Line]]:
+    """Chain the lines that lie directly below one another. A line with a price ends its chain."""
+    stacks: list[list[Line]] = []
+    for line in sorted(lines, key=lambda line: line.rectangle.get_bounds(page_angle).top):
+        open_stacks = (stack for stack in reversed(stacks) if stack[-1] not in priced_lines)
+        if stack := next(
+            (stack for stack in open_stacks if _is_directly_below(stack[-1].rectangle, line.rectangle)), None
+        ):
+            stack.append(line)
+        else:
+            stacks.append([line])
+    return stacks
+
+
+def _is_directly_below(upper: Rectangle, lower: Rectangle) -> bool:
+    x, y = upper.get_offset(lower)
+    height = (upper.height + lower.height) / 2
+    edge_offset = abs(abs(x) - abs(upper.width - lower.width) / 2)
+    return (
+        LINE_SPACING_RANGE[0] < y / height < LINE_SPACING_RANGE[1]
+        and min(abs(x), edge_offset) < MAX_ALIGNMENT_ERROR * height
+        and 1 / MAX_HEIGHT_RATIO < upper.height / lower.height < MAX_HEIGHT_RATIO
+        and _is_parallel(upper, lower)
+    )
+
+
+def _is_parallel(first: Rectangle, second: Rectangle) -> bool:
+    return abs(normalize_angle(first.angle - second.angle)) < MAX_ANGLE_DIFFERENCE
