@@ -5,7 +5,7 @@ from typing import Any
 import click
 from kombu.exceptions import OperationalError as BrokerError
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DatabaseError
 
 from lisan.database import migrate_database
 from lisan.engine.commands import install_models
@@ -25,8 +25,9 @@ class ErrorReportingGroup(click.Group):
             return super().invoke(ctx)
         except LisanError as error:
             raise click.ClickException(str(error)) from error
-        except OperationalError as error:
-            raise click.ClickException(f"PostgreSQL is not usable; check DATABASE_URL.\n{error.orig}") from error
+        except DatabaseError as error:
+            advice = "check DATABASE_URL, and that `lisan migrate` has run"
+            raise click.ClickException(f"PostgreSQL is not usable; {advice}.\n{error.orig}") from error
         except BrokerError as error:
             raise click.ClickException(f"Redis is not usable; check REDIS_URL.\n{error}") from error
 

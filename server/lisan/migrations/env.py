@@ -4,7 +4,8 @@ import os
 
 from alembic import context
 
-import lisan.app  # noqa: F401  Importing the routes registers every table with Base.metadata.
+import lisan.packs.tables
+import lisan.rates.tables  # noqa: F401  Importing a table registers it with Base.metadata.
 from lisan.database import Base, create_database_engine
 
 engine = context.config.attributes.get("engine") or create_database_engine(os.environ["DATABASE_URL"])
