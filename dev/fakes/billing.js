@@ -22,9 +22,20 @@ export const BILLING_CONTROLS = {
 };
 
 const PLANS = [
-  { id: 'premium.yearly', period: 'year', price: 29.99, priceText: '$29.99' },
-  { id: 'premium.monthly', period: 'month', price: 5.99, priceText: '$5.99' },
-  { id: 'premium.weekly', period: 'week', price: 2.99, priceText: '$2.99' },
+  {
+    id: 'premium.yearly',
+    period: 'year',
+    price: 29.99,
+    currencyCode: 'USD',
+    priceText: '$29.99',
+  },
+  {
+    id: 'premium.monthly',
+    period: 'month',
+    price: 5.99,
+    currencyCode: 'USD',
+    priceText: '$5.99',
+  },
 ];
 const FREE_ENTITLEMENT = { isPremium: false, productId: null, expiresAt: null };
 const RECEIPT_KEY = 'fakeBillingReceipt';

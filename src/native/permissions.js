@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
 import {
   checkMultiple,
+  checkNotifications,
   openSettings,
   PERMISSIONS,
   requestMultiple,
+  requestNotifications,
   RESULTS,
 } from 'react-native-permissions';
 
@@ -22,13 +24,12 @@ const SYSTEM_PERMISSIONS = Platform.select({
   },
 });
 
+/** A permission's `name` is `camera`, `microphone` or `notifications`. */
 export function createPermissions() {
   return {
     /** Resolves to `granted`, `requestable` or `denied`. */
     async checkPermission(name) {
-      const results = Object.values(
-        await checkMultiple(SYSTEM_PERMISSIONS[name]),
-      );
+      const results = await checkSystemPermissions(name);
       const missingResults = results.filter(
         result => result !== RESULTS.GRANTED,
       );
@@ -43,9 +44,7 @@ export function createPermissions() {
 
     /** Resolves to `granted` or `denied`. */
     async requestPermission(name) {
-      const results = Object.values(
-        await requestMultiple(SYSTEM_PERMISSIONS[name]),
-      );
+      const results = await requestSystemPermissions(name);
       return results.every(result => result === RESULTS.GRANTED)
         ? 'granted'
         : 'denied';
@@ -53,4 +52,16 @@ export function createPermissions() {
 
     openSettings: () => openSettings(),
   };
+}
+
+async function checkSystemPermissions(name) {
+  return name === 'notifications'
+    ? [(await checkNotifications()).status]
+    : Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name]));
+}
+
+async function requestSystemPermissions(name) {
+  return name === 'notifications'
+    ? [(await requestNotifications(['alert'])).status]
+    : Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name]));
 }

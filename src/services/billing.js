@@ -3,8 +3,9 @@ import { AppError } from '../utils/AppError';
 /**
  * @typedef {object} Plan
  * @property {string} id The store's product ID.
- * @property {'week' | 'month' | 'year'} period
- * @property {number} price In the store's currency. Used only to compare plans.
+ * @property {'month' | 'year'} period
+ * @property {number} price
+ * @property {string} currencyCode The ISO 4217 code of `price`.
  * @property {string} priceText The price as the store formats it.
  *
  * @typedef {object} Entitlement

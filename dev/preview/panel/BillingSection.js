@@ -1,4 +1,23 @@
-// SKELETON
+import { BILLING_OPTIONS } from '../../fakes/billing';
+import { Section, SelectField } from './fields';
+
+const LABELS = {
+  subscription: 'Subscription (after a restart)',
+  purchaseOutcome: 'Purchase outcome',
+  storeFault: 'Store fault',
+};
+
 export function BillingSection() {
-  return null;
+  return (
+    <Section title="Store">
+      {Object.entries(BILLING_OPTIONS).map(([name, options]) => (
+        <SelectField
+          key={name}
+          name={name}
+          label={LABELS[name]}
+          options={options}
+        />
+      ))}
+    </Section>
+  );
 }

@@ -1,4 +1,57 @@
-// SKELETON
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/common';
+import { NotificationsDeniedBanner } from '../../components/NotificationsDeniedBanner';
+import { useServices } from '../../context/ServicesContext';
+import { usePermission } from '../../hooks/usePermission';
+import { NotificationPreview } from './NotificationPreview';
+import { OnboardingStep } from './OnboardingStep';
+
 export function NotificationsStepScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  const { status, requestPermission } = usePermission('notifications');
+  const isDenied = status === 'denied';
+
+  function finishOnboarding({ notificationsOn }) {
+    settings.setState({ notificationsOn, isOnboarded: true });
+  }
+
+  async function enableNotifications() {
+    if ((await requestPermission()) === 'granted') {
+      finishOnboarding({ notificationsOn: true });
+    }
+  }
+
+  const skipNotifications = () => finishOnboarding({ notificationsOn: false });
+
+  return (
+    <OnboardingStep
+      stepNumber={2}
+      illustration={<NotificationPreview />}
+      title={t('notifications.onboarding.title')}
+      titleAccent={t('notifications.onboarding.titleAccent')}
+      message={t('notifications.onboarding.message')}
+      actions={
+        isDenied ? (
+          <Button label={t('common.continue')} onPress={skipNotifications} />
+        ) : (
+          <View>
+            <Button
+              label={t('notifications.onboarding.enable')}
+              onPress={enableNotifications}
+            />
+            <Button
+              variant="text"
+              label={t('notifications.skip')}
+              onPress={skipNotifications}
+            />
+          </View>
+        )
+      }
+    >
+      {isDenied && <NotificationsDeniedBanner />}
+    </OnboardingStep>
+  );
 }

@@ -31,10 +31,7 @@ export function createConversations({ database, onChange }) {
         'SELECT * FROM conversationSessions WHERE id = ?',
         [id],
       );
-      const turns = await database.execute(
-        'SELECT * FROM conversationTurns WHERE sessionId = ? ORDER BY sequenceNumber',
-        [id],
-      );
+      const turns = await selectTurns(database, id);
       return session ? { ...session, turns } : null;
     },
 
@@ -43,6 +40,13 @@ export function createConversations({ database, onChange }) {
       onChange();
     },
   };
+}
+
+export function selectTurns(database, sessionId) {
+  return database.execute(
+    'SELECT * FROM conversationTurns WHERE sessionId = ? ORDER BY sequenceNumber',
+    [sessionId],
+  );
 }
 
 function createTurnStatement(

@@ -17,8 +17,9 @@ const MIGRATIONS = [
       imageThumbPath TEXT,
       searchText TEXT NOT NULL
     )`,
-    'CREATE INDEX translationsByMode ON translations (mode)',
-    'CREATE INDEX translationsByStarred ON translations (starred)',
+    'CREATE INDEX translationsByDate ON translations (createdAt)',
+    'CREATE INDEX translationsByMode ON translations (mode, createdAt)',
+    'CREATE INDEX translationsByStarred ON translations (starred, createdAt)',
     `CREATE TABLE conversationSessions (
       id TEXT PRIMARY KEY,
       title TEXT NOT NULL,
@@ -27,6 +28,7 @@ const MIGRATIONS = [
       createdAt TEXT NOT NULL,
       searchText TEXT NOT NULL
     )`,
+    'CREATE INDEX conversationSessionsByDate ON conversationSessions (createdAt)',
     `CREATE TABLE conversationTurns (
       sequenceNumber INTEGER PRIMARY KEY,
       id TEXT NOT NULL,

@@ -1,0 +1,58 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconBadge, Text } from '../../components/common';
+import { NOTIFICATION_HOUR } from '../../services/notifications/schedule';
+import { spacing } from '../../theme/tokens';
+
+const SAMPLE_KEY = 'notifications.messages.2';
+
+/** An illustration: one of the daily notifications, on top of a stack. */
+export function NotificationPreview() {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={Bell} size={88} isRound style={styles.bell} />
+      <Card style={styles.notification}>
+        <IconBadge icon={Languages} tone="filled" />
+        <View style={styles.texts}>
+          <View style={styles.header}>
+            <Text variant="heading">{t(`${SAMPLE_KEY}.title`)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {NOTIFICATION_HOUR}:00
+            </Text>
+          </View>
+          <Text color="textSecondary">{t(`${SAMPLE_KEY}.body`)}</Text>
+        </View>
+      </Card>
+      <Card style={styles.stackedCard} />
+      <Card style={[styles.stackedCard, styles.lastCard]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.md },
+  bell: { alignSelf: 'center', marginBottom: spacing.xl },
+  notification: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  stackedCard: {
+    height: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: 0,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+    opacity: 0.8,
+  },
+  lastCard: { marginHorizontal: spacing.xxl, opacity: 0.5 },
+});

@@ -1,0 +1,11 @@
+const MONTH_COUNTS = { month: 1, year: 12 };
+
+export function getMonthlyPrice(plan) {
+  return plan.price / MONTH_COUNTS[plan.period];
+}
+
+/** Returns the percentage that `plan` saves against the dearest of `plans`, rounded down so that it never overstates. */
+export function getSavingPercent(plan, plans) {
+  const maxMonthlyPrice = Math.max(...plans.map(getMonthlyPrice));
+  return Math.floor(100 * (1 - getMonthlyPrice(plan) / maxMonthlyPrice));
+}
