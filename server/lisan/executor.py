@@ -14,7 +14,8 @@ from lisan.errors import LisanError
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
 
-LOW_PRIORITY_NICENESS = 10
+# Against a normal thread this leaves a quarter of a core, so a busy server slows such work but does not starve it.
+LOW_PRIORITY_NICENESS = 5
 
 
 class OverloadedError(LisanError):
@@ -26,7 +27,7 @@ class OverloadedError(LisanError):
 class BoundedExecutor:
     """Runs blocking functions off the event loop. At most `max_pending_count` calls are running or queued.
 
-    With `is_low_priority`, the threads yield their cores to every other thread that has work.
+    With `is_low_priority`, the operating system prefers other threads when the cores are busy.
     """
 
     def __init__(self, thread_count: int, max_pending_count: int, name: str, *, is_low_priority: bool = False) -> None:

@@ -15,6 +15,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from lisan.cancellation import run_until_first_completed
+from lisan.error_handlers import describe_validation_error
 from lisan.errors import InvalidInstallIdError, InvalidRequestError, LisanError
 from lisan.rate_limiter import RateLimiter
 from lisan.schemas import CamelCaseModel
@@ -117,7 +118,4 @@ def _validate_message(message_type: type[Message], document: object) -> Message:
     try:
         return message_type.model_validate(document)
     except ValidationError as error:
-        # The full error repeats the input, which may be the user's text.
-        first_error = error.errors()[0]
-        field_path = ".".join(map(str, ["message", *first_error["loc"]]))
-        raise InvalidRequestError(f"{field_path}: {first_error['msg']}") from None
+        raise InvalidRequestError(describe_validation_error(error.errors())) from None

@@ -1,4 +1,5 @@
 import json
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -96,6 +97,21 @@ def test_batch_drops_a_lone_surrogate_from_an_untranslated_text(client):
     response = client.post("/translate/batch", content=json.dumps(body), headers={"Content-Type": "application/json"})
 
     assert response.json()["translations"][1]["translatedText"] == "Welcome"
+
+
+@pytest.mark.usefixtures("engine")
+@pytest.mark.parametrize("path", ["/translate", "/translate/batch"])
+def test_a_request_ends_when_its_client_disconnects(client, path):
+    body = {"text": "Wait for the wombat.", "texts": ["Wait for the wombat."], "source": "en", "target": "tr"}
+    request = client.build_request("POST", path, json=body)
+    headers = [(name.lower(), value) for name, value in request.headers.raw]
+    scope = {"type": "http", "method": "POST", "path": path, "query_string": b"", "headers": headers}
+    receive = AsyncMock(side_effect=[{"type": "http.request", "body": request.content}, {"type": "http.disconnect"}])
+    send = AsyncMock()
+
+    client.portal.call(client.app, scope, receive, send)
+
+    assert json.loads(send.call_args.args[0]["body"])["code"] == "client_disconnected"
 
 
 def test_translate_requires_an_install_id(client):
