@@ -15,8 +15,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from lisan.cancellation import run_until_first_completed
-from lisan.error_handlers import describe_validation_error
-from lisan.errors import InvalidInstallIdError, InvalidRequestError, LisanError
+from lisan.errors import InvalidInstallIdError, InvalidRequestError, LisanError, describe_validation_error
 from lisan.rate_limiter import RateLimiter
 from lisan.schemas import CamelCaseModel
 from lisan.translation.errors import IdleTimeoutError, MessageTooLargeError
