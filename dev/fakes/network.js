@@ -6,7 +6,19 @@ export const NETWORK_CONTROLS = { isAirplaneMode: false, serverFault: 'none' };
 /** Puts airplane mode and simulated server faults in front of the transports. */
 export function createFakeNetwork({ controls, httpAdapter, createWebSocket }) {
   return {
-    createWebSocket,
+    createWebSocket(url) {
+      if (!isServerReachable(controls.getState())) {
+        return createRefusedSocket();
+      }
+      const socket = createWebSocket(url);
+      const unsubscribe = controls.subscribe(state => {
+        if (!isServerReachable(state)) {
+          unsubscribe();
+          socket.close();
+        }
+      });
+      return socket;
+    },
     async httpAdapter(config) {
       const { isAirplaneMode, serverFault } = controls.getState();
       if (isAirplaneMode) {
@@ -29,6 +41,17 @@ export function createFakeNetwork({ controls, httpAdapter, createWebSocket }) {
       return httpAdapter(config);
     },
   };
+}
+
+function isServerReachable({ isAirplaneMode, serverFault }) {
+  return !isAirplaneMode && serverFault === 'none';
+}
+
+/** Creates a WebSocket that closes without having opened. */
+function createRefusedSocket() {
+  const socket = { OPEN: 1, readyState: 3, close: () => socket.onclose() };
+  setTimeout(socket.close);
+  return socket;
 }
 
 /** Creates the error with which axios reports the API's `{ code, message }` response. */

@@ -1,17 +1,25 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
 
 import { useServices } from '../context/ServicesContext';
 import { getLanguageName } from '../utils/languages';
 import { showErrorToast } from '../utils/toast';
 
+// The phone reads one text at a time, and every button for that text can stop it.
+const readingStore = createStore(() => ({ utterance: null }));
+
 /** Reads text aloud at the configured rate. A reading stops when its screen closes or another one starts. */
 export function useSpeech() {
   const { t, i18n } = useTranslation();
-  const { speechSynthesizer, settings } = useServices();
-  const [spokenText, setSpokenText] = useState(null);
-  const utteranceRef = useRef(null);
+  const navigation = useNavigation();
+  const { speechSynthesizer, settings, deviceStatus } = useServices();
+  const spokenText = useStore(
+    readingStore,
+    state => state.utterance?.text ?? null,
+  );
+  const utteranceRef = useRef(undefined);
 
   const speakText = useCallback(
     async (text, language) => {
@@ -21,7 +29,7 @@ export function useSpeech() {
         rate: settings.getState().speechRate,
       };
       utteranceRef.current = utterance;
-      setSpokenText(text);
+      readingStore.setState({ utterance });
       try {
         await speechSynthesizer.speakText(utterance);
       } catch (error) {
@@ -33,18 +41,31 @@ export function useSpeech() {
           t(key, { language: getLanguageName(language, i18n.language) }),
         );
       }
-      if (utteranceRef.current === utterance) {
-        utteranceRef.current = null;
-        setSpokenText(null);
+      if (readingStore.getState().utterance === utterance) {
+        readingStore.setState({ utterance: null });
       }
     },
     [speechSynthesizer, settings, t, i18n],
   );
 
+  /** Reads a new History `entry` if auto-speak is on and the screen is still visible. */
+  const autoSpeakEntry = useCallback(
+    entry => {
+      if (
+        settings.getState().autoSpeak &&
+        deviceStatus.getState().isForeground &&
+        navigation.isFocused()
+      ) {
+        speakText(entry.translatedText, entry.targetLang);
+      }
+    },
+    [settings, deviceStatus, navigation, speakText],
+  );
+
   useFocusEffect(
     useCallback(
       () => () => {
-        if (utteranceRef.current) {
+        if (readingStore.getState().utterance === utteranceRef.current) {
           speechSynthesizer.stopSpeaking();
         }
       },
@@ -55,6 +76,7 @@ export function useSpeech() {
   return {
     spokenText,
     speakText,
+    autoSpeakEntry,
     stopSpeaking: speechSynthesizer.stopSpeaking,
   };
 }

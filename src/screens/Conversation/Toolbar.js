@@ -1,0 +1,82 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Header, IconButton } from '../../components/common';
+import { useSetting } from '../../hooks/useSetting';
+import { useSpeech } from '../../hooks/useSpeech';
+import { spacing } from '../../theme/tokens';
+
+export function Toolbar({
+  conversation,
+  isChatLayout,
+  onToggleLayout,
+  onType,
+  onSave,
+}) {
+  const { t } = useTranslation();
+  const [autoSpeak, setAutoSpeak] = useSetting('autoSpeak');
+  const { stopSpeaking } = useSpeech();
+  const { title, hasUnsavedTurns, isLocked, isPairValid, speechInput } =
+    conversation;
+  const isSaved = title !== null && !hasUnsavedTurns;
+
+  function toggleAutoSpeak() {
+    stopSpeaking();
+    setAutoSpeak(!autoSpeak);
+  }
+
+  return (
+    <Header dismissal="close">
+      <View style={styles.actions}>
+        {!isLocked && (
+          <>
+            <IconButton
+              icon={Keyboard}
+              label={t('conversation.type')}
+              disabled={speechInput.isActive || !isPairValid}
+              onPress={() => onType('A')}
+            />
+            <IconButton
+              role="switch"
+              aria-checked={autoSpeak}
+              icon={autoSpeak ? Volume2 : VolumeOff}
+              label={t('conversation.autoSpeak')}
+              onPress={toggleAutoSpeak}
+            />
+            <IconButton
+              icon={isChatLayout ? Rows2 : MessagesSquare}
+              label={t(
+                isChatLayout
+                  ? 'conversation.splitLayout'
+                  : 'conversation.chatLayout',
+              )}
+              disabled={speechInput.isActive}
+              onPress={onToggleLayout}
+            />
+          </>
+        )}
+        <Button
+          variant={isSaved ? 'tinted' : 'secondary'}
+          isCompact
+          icon={isSaved ? BookmarkCheck : Bookmark}
+          label={t(isSaved ? 'conversation.saved' : 'common.save')}
+          disabled={speechInput.isActive || !(hasUnsavedTurns || isSaved)}
+          onPress={onSave}
+          style={styles.saveButton}
+        />
+      </View>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  saveButton: { flexShrink: 1, marginLeft: spacing.xs },
+});

@@ -1,0 +1,103 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import { useIsPremium } from '../../hooks/useIsPremium';
+import { useLanguagePair } from '../../hooks/useLanguagePair';
+import { useSpeech } from '../../hooks/useSpeech';
+import { useSpeechInput } from '../../hooks/useSpeechInput';
+import { createConversationSession } from '../../services/speech/conversationSession';
+import { createLiveTranslator } from '../../services/speech/liveTranslator';
+
+/**
+ * A conversation in the app's language pair. Speaker `A` holds the phone and speaks the source language.
+ *
+ * While someone speaks, `turns` ends with a turn whose `status` is `live`.
+ */
+export function useConversation() {
+  const services = useServices();
+  const { source, target, isValid } = useLanguagePair();
+  const isPremium = useIsPremium();
+  const { autoSpeakEntry } = useSpeech();
+  const speechInput = useSpeechInput();
+  const [session] = useState(() => createConversationSession(services));
+  const [liveTranslator] = useState(() => createLiveTranslator(services));
+  const { title, turns, savedTurns } = useStore(session.store);
+  const { previewText } = useStore(liveTranslator.store);
+  const languages = { A: source, B: target };
+  const { interruptListening, clearFailure } = speechInput;
+
+  useEffect(
+    () => () => {
+      session.cancelTranslations();
+      liveTranslator.closeConnection();
+    },
+    [session, liveTranslator],
+  );
+  useEffect(() => {
+    interruptListening();
+    clearFailure();
+  }, [source, target, isPremium, interruptListening, clearFailure]);
+
+  function describeTurn(speaker, sourceText) {
+    return {
+      speaker,
+      sourceText,
+      sourceLang: languages[speaker],
+      targetLang: speaker === 'A' ? target : source,
+      previewText: liveTranslator.store.getState().previewText,
+    };
+  }
+
+  function speakEntry(entry) {
+    // The microphone would hear the reading if the next turn has begun.
+    if (entry && !speechInput.isMicrophoneOpen()) {
+      autoSpeakEntry(entry);
+    }
+  }
+
+  function addTurn(speaker, text) {
+    clearFailure();
+    session.addTurn(describeTurn(speaker, text)).then(speakEntry);
+  }
+
+  function startTurn(speaker) {
+    const { sourceLang, targetLang } = describeTurn(speaker, '');
+    speechInput.startListening(sourceLang, {
+      onStart: () =>
+        liveTranslator.startTurn({ source: sourceLang, target: targetLang }),
+      onTranscript: liveTranslator.translatePartial,
+      onFinish({ transcript, errorCode }) {
+        if (!errorCode) {
+          addTurn(speaker, transcript);
+        }
+        liveTranslator.endTurn();
+      },
+    });
+  }
+
+  const inputSpeaker = speechInput.language === source ? 'A' : 'B';
+  const liveTurn = {
+    ...describeTurn(inputSpeaker, speechInput.transcript),
+    id: 'live',
+    status: 'live',
+    previewText,
+  };
+
+  return {
+    title,
+    languages,
+    speechInput,
+    inputSpeaker,
+    isPairValid: isValid,
+    isLocked: !isPremium,
+    turns: speechInput.isActive ? [...turns, liveTurn] : turns,
+    hasUnsavedTurns: turns !== savedTurns,
+    startTurn,
+    addTurn,
+    retryTurn: (turn, options) =>
+      session.translateTurn(turn, options).then(speakEntry),
+    saveSession: nextTitle =>
+      session.saveSession({ title: nextTitle, langA: source, langB: target }),
+  };
+}
