@@ -21,6 +21,8 @@ const CURRENCY_WORDS = [
   'dollars',
   'dolar',
   'us$',
+  'ca$',
+  'a$',
 ];
 // Other text, and a symbol of one letter, may change the value: `2 bin TL`, `5k`.
 const CURRENCY_MARKERS = new Set([
@@ -70,8 +72,13 @@ export function normalizeAmountText(text, languageTag) {
   );
 }
 
+export function removeSign(text) {
+  return text.replace(/^[-\u2212]/, '');
+}
+
 export function toggleSign(text) {
-  return /^[-\u2212]/.test(text) ? text.slice(1) : MINUS_SIGN + text;
+  const unsignedText = removeSign(text);
+  return unsignedText === text ? MINUS_SIGN + text : unsignedText;
 }
 
 /** Returns `{ isNegative, integer, fraction }` or null. `fraction` is null without a decimal separator. */

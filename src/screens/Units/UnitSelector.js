@@ -1,0 +1,113 @@
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { Icon, ListRow, Text } from '../../components/common';
+import { SelectorButton } from '../../components/SelectorButton';
+import { SymbolBadge } from '../../components/SymbolBadge';
+import { useTheme } from '../../context/ThemeContext';
+import { useStyles } from '../../hooks/useStyles';
+import { listUnits } from '../../services/tools/units';
+import { radii, spacing } from '../../theme/tokens';
+
+/**
+ * Selects the unit of one `side`. The library's own trigger has no role or pressed state, so it is hidden and
+ * a `SelectorButton` opens the list. The list is centred, since a small phone has no room for it under the result.
+ */
+export function UnitSelector({ side, category, unit, onSelect }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const listWidth = useWindowDimensions().width - 2 * spacing.xl;
+  const dropdownRef = useRef(null);
+  const options = useMemo(
+    () =>
+      listUnits(category).map(value => ({
+        value,
+        name: t(`tools.units.names.${value}`),
+        symbol: t(`tools.units.symbols.${value}`),
+      })),
+    [category, t],
+  );
+  const { name, symbol } = options.find(option => option.value === unit);
+
+  function openList() {
+    Keyboard.dismiss();
+    dropdownRef.current.open();
+  }
+
+  return (
+    <View>
+      <SelectorButton
+        side={side}
+        symbol={symbol}
+        title={name}
+        onPress={openList}
+        // The library wraps its list in one accessible view, whose rows VoiceOver cannot reach.
+        accessibilityActions={options.map(option => ({
+          name: option.value,
+          label: option.name,
+        }))}
+        onAccessibilityAction={event => onSelect(event.nativeEvent.actionName)}
+      />
+      <Dropdown
+        ref={dropdownRef}
+        mode="modal"
+        dropdownPosition="bottom"
+        autoScroll={false}
+        data={options}
+        labelField="name"
+        valueField="value"
+        value={unit}
+        onChange={option => onSelect(option.value)}
+        renderItem={renderOption}
+        renderRightIcon={() => null}
+        selectedTextProps={{ style: styles.hidden }}
+        flatListProps={{
+          role: 'radiogroup',
+          accessibilityLabel: t(`tools.sides.${side}`),
+          ListHeaderComponent: (
+            <Text role="heading" variant="title" style={styles.title}>
+              {t(`tools.sides.${side}`)}
+            </Text>
+          ),
+        }}
+        activeColor={colors.primarySurface}
+        backgroundColor={colors.backdrop}
+        containerStyle={[styles.list, { width: listWidth }]}
+      />
+    </View>
+  );
+}
+
+function renderOption({ name, symbol }, isSelected) {
+  return (
+    <ListRow
+      accessible
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      title={name}
+      titleColor={isSelected ? 'primary' : 'text'}
+      leading={<SymbolBadge symbol={symbol} isOnTint={isSelected} />}
+      trailing={isSelected && <Icon icon={Check} color="primary" />}
+    />
+  );
+}
+
+const createStyles = colors =>
+  StyleSheet.create({
+    hidden: { display: 'none' },
+    title: { padding: spacing.lg, paddingBottom: spacing.md },
+    list: {
+      maxWidth: 380,
+      maxHeight: '85%',
+      overflow: 'hidden',
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderRadius: radii.card,
+      borderWidth: 1,
+    },
+  });
