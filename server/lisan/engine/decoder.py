@@ -16,8 +16,8 @@ MAX_LENGTH_FACTOR = 3
 MAX_LENGTH_MARGIN = 8
 # The encoder spends as much on padding as on tokens, so its batches are small. A decoder step reads all of its
 # weights to produce one token for each row, so its batches are large.
-ENCODER_BATCH_TOKEN_COUNT = 96
-DECODER_BATCH_TOKEN_COUNT = 1024
+ENCODER_BATCH_TOKEN_COUNT = 128
+DECODER_BATCH_TOKEN_COUNT = 2048
 
 TokenIds = Sequence[int]
 Tensors = dict[str, NDArray[Any]]
@@ -104,4 +104,6 @@ def _create_session(graph_path: Path) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     # Concurrent requests use the other cores.
     options.intra_op_num_threads = 1
+    # ONNX Runtime would keep a memory plan for every input shape that it has seen.
+    options.enable_mem_pattern = False
     return onnxruntime.InferenceSession(graph_path, options, providers=["CPUExecutionProvider"])

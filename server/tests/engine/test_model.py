@@ -98,3 +98,7 @@ def test_gives_concurrent_threads_the_same_results_as_one_thread(load_real_model
 
 def test_groups_similar_lengths_within_the_token_limit():
     assert list(group_into_batches([9, 2, 30, 3, 10], max_token_count=20)) == [[1, 3], [0, 4], [2]]
+
+
+def test_limits_the_row_count_of_a_batch_of_short_sequences():
+    assert [len(batch) for batch in group_into_batches([2] * 100, max_token_count=2048)] == [48, 48, 4]
