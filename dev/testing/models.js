@@ -1,4 +1,4 @@
-// Real models and evaluation text for Jest. The models come from the development server's data directory.
+// Real models and evaluation text for tests and benchmarks. The models are the development server's.
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -12,11 +12,11 @@ const FLORES_DIRECTORY = path.resolve('../shared/eval/flores');
 
 let localDirections;
 
-/** Runs a command of server/dev/device_models.py with `input` as JSON, and returns its parsed output. */
-export function runModelCommand(commandArguments, input = null) {
+/** Runs a Python module of the server with `input` as JSON, and returns its parsed output. */
+export function runServerModule(moduleArguments, input = null) {
   const output = execFileSync(
     `${SERVER_DIRECTORY}/.venv/bin/python`,
-    ['-m', 'dev.device_models', ...commandArguments],
+    ['-X', 'utf8', '-m', ...moduleArguments],
     {
       cwd: SERVER_DIRECTORY,
       input: JSON.stringify(input),
@@ -25,6 +25,11 @@ export function runModelCommand(commandArguments, input = null) {
     },
   );
   return JSON.parse(output);
+}
+
+/** Runs a command of server/dev/device_models.py. */
+export function runModelCommand(commandArguments, input) {
+  return runServerModule(['dev.device_models', ...commandArguments], input);
 }
 
 /** Returns the directions, such as `en-tr`, whose models are on this machine. */

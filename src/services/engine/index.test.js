@@ -88,3 +88,45 @@ describeWithModels(['en-tr', 'tr-en'], 'loadTranslationModel', () => {
     expect(encoder.release).toHaveBeenCalledTimes(1);
   });
 });
+
+test('reads the source with one vocabulary and writes the target with another', async () => {
+  const common = {
+    scores: [0, 0, -1],
+    normalization: { trie: [], replacements: {} },
+  };
+  const vocabularies = {
+    source: {
+      ...common,
+      pieces: ['</s>', '<unk>', '▁eins'],
+      types: [3, 2, 1],
+      endId: 0,
+    },
+    target: {
+      ...common,
+      pieces: ['<unk>', '</s>', '▁one'],
+      types: [2, 3, 1],
+      endId: 1,
+    },
+  };
+  const run = jest
+    .fn()
+    .mockResolvedValueOnce({})
+    .mockResolvedValueOnce({ next_ids: { data: [2] } })
+    .mockResolvedValueOnce({ next_ids: { data: [1] } });
+  const model = await loadTranslationModel(
+    {
+      files: { readText: async () => JSON.stringify(vocabularies) },
+      onnxRuntime: {
+        createSession: async () => ({ inputMetadata: [], run }),
+        createTensor: (_type, values) => values,
+      },
+    },
+    '/de-en',
+  );
+
+  expect(await model.translateSentences(['eins'])).toEqual(['one']);
+  expect(run).toHaveBeenNthCalledWith(1, {
+    source_ids: [2, 0],
+    source_mask: [1, 1],
+  });
+});
