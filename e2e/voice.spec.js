@@ -65,7 +65,7 @@ test('reopens a saved four-turn conversation after a restart', async ({
   }
   await phone.pressControl('Save');
   await phone.getControl('Title', 'textbox').fill('At the hotel desk');
-  await page.keyboard.press('Enter');
+  await phone.pressControl('Save to History');
   await phone.getControl('Saved').waitFor();
 
   await phone.restartApp();

@@ -37,10 +37,9 @@ export function MicrophoneDeniedBanner() {
 export function SpeechErrorBanner({ errorCode, language, onType }) {
   const { t } = useTranslation();
   const getLanguageName = useLanguageName();
-  const title = t(`voice.errors.${errorCode}.title`, {
-    language: getLanguageName(language),
-  });
-  const message = t(`voice.errors.${errorCode}.message`);
+  const values = { language: getLanguageName(language) };
+  const title = t(`voice.errors.${errorCode}.title`, values);
+  const message = t(`voice.errors.${errorCode}.message`, values);
   if (HINT_CODES.includes(errorCode)) {
     return <Banner tone="primary" icon={Mic} title={title} message={message} />;
   }

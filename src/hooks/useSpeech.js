@@ -10,15 +10,23 @@ import { showErrorToast } from '../utils/toast';
 // The phone reads one text at a time, and every button for that text can stop it.
 const readingStore = createStore(() => ({ utterance: null }));
 
-/** Reads text aloud at the configured rate. A reading stops when its screen closes or another one starts. */
+/** Returns the actions of `useSpeechActions`, and the `spokenText` of the current reading or null. */
 export function useSpeech() {
+  const text = useStore(readingStore, state => state.utterance?.text);
+  return { ...useSpeechActions(), spokenText: text ?? null };
+}
+
+/** For the items of a list: only the one that holds `text` renders when its reading starts or ends. */
+export function useIsSpeaking(text) {
+  return useStore(readingStore, state => state.utterance?.text === text);
+}
+
+/** Reads text aloud at the configured rate. A reading stops when its screen closes or another one starts. */
+export function useSpeechActions() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { speechSynthesizer, settings, deviceStatus } = useServices();
-  const spokenText = useStore(
-    readingStore,
-    state => state.utterance?.text ?? null,
-  );
+
   const utteranceRef = useRef(undefined);
 
   const speakText = useCallback(
@@ -74,7 +82,6 @@ export function useSpeech() {
   );
 
   return {
-    spokenText,
     speakText,
     autoSpeakEntry,
     stopSpeaking: speechSynthesizer.stopSpeaking,

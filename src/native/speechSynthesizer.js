@@ -45,7 +45,13 @@ export function createSpeechSynthesizer() {
           ...options,
           onDone: resolve,
           onStopped: reading.resolve,
-          onError: reject,
+          // The patched Android module reports a listed voice whose data is missing.
+          onError: error =>
+            reject(
+              error.message === 'voice_missing'
+                ? new AppError('voice_missing')
+                : error,
+            ),
         }),
       );
     }

@@ -131,3 +131,14 @@ it('rejects when the engine fails', async () => {
 
   await expect(reading).rejects.toThrow('synthesis failed');
 });
+
+it('reports a listed voice whose data is missing', async () => {
+  const synthesizer = createSynthesizer();
+  speak.mockImplementation((text, { onError }) =>
+    onError(new Error('voice_missing')),
+  );
+
+  await expect(synthesizer.speakText(GREETING)).rejects.toMatchObject({
+    code: 'voice_missing',
+  });
+});

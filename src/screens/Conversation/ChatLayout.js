@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/common';
 import { useIsShort } from '../../hooks/useIsShort';
+import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../theme/tokens';
 import { ChatTranscript } from './ChatTranscript';
 import { GuestNotice, OwnerNotice } from './Notices';
@@ -12,6 +13,7 @@ import { InputButton, InputCaption, LanguageButton } from './SpeakerControls';
 /** For two people who look at the phone from the same side. */
 export function ChatLayout({ conversation, toolbar, onType }) {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const isShort = useIsShort();
   const { turns, speechInput, retryTurn } = conversation;
   return (
@@ -57,13 +59,16 @@ export function ChatLayout({ conversation, toolbar, onType }) {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  speakers: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  speaker: { flex: 1, alignItems: 'center', gap: spacing.lg },
-  caption: { textAlign: 'center' },
-});
+const createStyles = colors =>
+  StyleSheet.create({
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      borderTopColor: colors.border,
+      borderTopWidth: 1,
+    },
+    speakers: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+    speaker: { flex: 1, alignItems: 'center', gap: spacing.lg },
+    caption: { textAlign: 'center' },
+  });

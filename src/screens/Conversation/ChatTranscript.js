@@ -43,6 +43,7 @@ export function ChatTranscript({
       renderInputToolbar={renderNothing}
       renderFooter={renderNothing}
       isDayAnimationEnabled={false}
+      listProps={{ contentContainerStyle: styles.list }}
       disableKeyboardProvider
       keyboardAvoidingViewProps={{ enabled: false }}
     />
@@ -82,6 +83,7 @@ function ChatMessage({ turn, isReplayDisabled, onRetry }) {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingVertical: 6 },
   message: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -50,7 +50,7 @@ function getHalf(speaker) {
 
 async function submitTitle(title) {
   fireEvent.changeText(screen.getByLabelText('Title'), title);
-  fireEvent(screen.getByLabelText('Title'), 'submitEditing');
+  await pressControl('Save to History');
   await advanceTime(100);
 }
 

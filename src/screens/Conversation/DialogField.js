@@ -4,22 +4,19 @@ import { TextInput } from '../../components/common';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme/tokens';
 
-/** A framed `TextInput`. */
+/** A framed `TextInput` that grows with its text. */
 export function DialogField(props) {
   const styles = useStyles(createStyles);
   return (
-    <TextInput
-      variant="longText"
-      style={[styles.field, props.multiline && styles.multiline]}
-      {...props}
-    />
+    <TextInput variant="longText" multiline style={styles.field} {...props} />
   );
 }
 
 const createStyles = colors =>
   StyleSheet.create({
     field: {
-      minHeight: 48,
+      minHeight: 52,
+      maxHeight: 130,
       marginBottom: spacing.sm,
       padding: spacing.md,
       backgroundColor: colors.surfaceMuted,
@@ -27,5 +24,4 @@ const createStyles = colors =>
       borderRadius: radii.field,
       borderWidth: 1,
     },
-    multiline: { minHeight: 78, maxHeight: 130 },
   });

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   instruction: { marginVertical: 'auto', paddingHorizontal: spacing.lg },
   outgoing: { backgroundColor: 'transparent', boxShadow: 'none' },

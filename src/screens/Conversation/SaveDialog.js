@@ -15,7 +15,8 @@ export function SaveDialog({ conversation, onLeave, onClose }) {
   const [title, setTitle] = useState(defaultTitle);
   const stringGroup = onLeave ? 'leave' : 'save';
   const save = useMutation({
-    mutationFn: () => conversation.saveSession(title.trim() || defaultTitle),
+    mutationFn: () =>
+      conversation.saveSession(collapseWhitespace(title) || defaultTitle),
     onSuccess() {
       showToast(t('conversation.savedToHistory'));
       closeAndLeave();
@@ -40,9 +41,9 @@ export function SaveDialog({ conversation, onLeave, onClose }) {
         maxLength={MAX_TITLE_LENGTH}
         placeholder={defaultTitle}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={title}
         onChangeText={setTitle}
-        onSubmitEditing={() => save.mutate()}
       />
       {save.isError && (
         <Text role="alert" variant="label" color="error">
@@ -50,7 +51,7 @@ export function SaveDialog({ conversation, onLeave, onClose }) {
         </Text>
       )}
       <Button
-        label={t('common.save')}
+        label={t('conversation.save.action')}
         isLoading={save.isPending}
         onPress={() => save.mutate()}
       />
@@ -70,10 +71,14 @@ export function SaveDialog({ conversation, onLeave, onClose }) {
   );
 }
 
+function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Returns the start of the first turn, in the language of speaker A. */
 function suggestTitle([{ speaker, sourceText, translatedText }]) {
   const text = (speaker === 'B' && translatedText) || sourceText;
-  const singleLine = text.replace(/\s+/g, ' ');
+  const singleLine = collapseWhitespace(text);
   return singleLine.length > MAX_TITLE_LENGTH
     ? `${singleLine.slice(0, MAX_TITLE_LENGTH - 1).replace(/ \S*$/, '')}…`
     : singleLine;

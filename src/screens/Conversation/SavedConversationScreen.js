@@ -144,7 +144,7 @@ function formatTranscript({ title, turns }, getLanguageName) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: 0 },
+  content: { gap: spacing.xs, paddingHorizontal: 0 },
   action: { marginRight: -spacing.sm },
   spinner: { flex: 1 },
   summary: { paddingHorizontal: spacing.lg },

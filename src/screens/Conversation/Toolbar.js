@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Header, IconButton } from '../../components/common';
 import { useSetting } from '../../hooks/useSetting';
-import { useSpeech } from '../../hooks/useSpeech';
+import { useSpeechActions } from '../../hooks/useSpeech';
 import { spacing } from '../../theme/tokens';
 
 export function Toolbar({
@@ -22,7 +22,7 @@ export function Toolbar({
 }) {
   const { t } = useTranslation();
   const [autoSpeak, setAutoSpeak] = useSetting('autoSpeak');
-  const { stopSpeaking } = useSpeech();
+  const { stopSpeaking } = useSpeechActions();
   const { title, hasUnsavedTurns, isLocked, isPairValid, speechInput } =
     conversation;
   const isSaved = title !== null && !hasUnsavedTurns;
@@ -33,7 +33,10 @@ export function Toolbar({
   }
 
   return (
-    <Header dismissal="close">
+    <Header
+      dismissal="close"
+      title={isLocked ? t('destinations.Conversation') : null}
+    >
       <View style={styles.actions}>
         {!isLocked && (
           <>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Spinner, Text } from '../../components/common';
 import { OfflineBadge } from '../../components/OfflineBadge';
-import { useSpeech } from '../../hooks/useSpeech';
+import { useIsSpeaking, useSpeechActions } from '../../hooks/useSpeech';
 import { radii, spacing } from '../../theme/tokens';
 
 const BUSY_STATUSES = ['pending', 'preparing'];
@@ -25,10 +25,10 @@ export const TurnBubble = memo(function TurnBubbleContent({
   style,
 }) {
   const { t } = useTranslation();
-  const { spokenText, speakText, stopSpeaking } = useSpeech();
+  const { speakText, stopSpeaking } = useSpeechActions();
   const { sourceText, sourceLang, translatedText, previewText, targetLang } =
     turn;
-  const isSpeaking = spokenText === translatedText;
+  const isSpeaking = useIsSpeaking(translatedText);
   const replayProps = {
     label: `${translatedText} (${sourceText})`,
     accessibilityHint: t(

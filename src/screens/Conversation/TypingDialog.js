@@ -36,7 +36,6 @@ export function TypingDialog({
       </View>
       <DialogField
         autoFocus
-        multiline
         language={language}
         label={t('conversation.message')}
         value={draft.text}

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useLanguagePair } from '../../hooks/useLanguagePair';
-import { useSpeech } from '../../hooks/useSpeech';
+import { useSpeechActions } from '../../hooks/useSpeech';
 import { useSpeechInput } from '../../hooks/useSpeechInput';
 import { createConversationSession } from '../../services/speech/conversationSession';
 import { createLiveTranslator } from '../../services/speech/liveTranslator';
@@ -18,7 +19,7 @@ export function useConversation() {
   const services = useServices();
   const { source, target, isValid } = useLanguagePair();
   const isPremium = useIsPremium();
-  const { autoSpeakEntry } = useSpeech();
+  const { autoSpeakEntry } = useSpeechActions();
   const speechInput = useSpeechInput();
   const [session] = useState(() => createConversationSession(services));
   const [liveTranslator] = useState(() => createLiveTranslator(services));
@@ -26,6 +27,8 @@ export function useConversation() {
   const { previewText } = useStore(liveTranslator.store);
   const languages = { A: source, B: target };
   const { interruptListening, clearFailure } = speechInput;
+
+  useAnnouncement(turns.at(-1)?.translatedText);
 
   useEffect(
     () => () => {
@@ -81,6 +84,7 @@ export function useConversation() {
     ...describeTurn(inputSpeaker, speechInput.transcript),
     id: 'live',
     status: 'live',
+    translatedText: '',
     previewText,
   };
 

@@ -35,7 +35,7 @@ export function LiveTranscriptCard({ language, transcript, onLayout }) {
       <Text
         variant={variant}
         language={language}
-        style={!isCompact && styles.liveText}
+        style={!isCompact && styles.spacious}
       >
         {transcript.slice(0, lastWordIndex)}
         <Text variant={variant} color="textSecondary">
@@ -57,6 +57,7 @@ export function EditableTranscriptCard({
   onChangeText,
 }) {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   return (
     <TranscriptCard
       language={language}
@@ -81,15 +82,13 @@ export function EditableTranscriptCard({
       <TextInput
         ref={inputRef}
         multiline
-        variant={
-          text.length > MAX_SHORT_TEXT_LENGTH ? 'longText' : 'translation'
-        }
+        variant={text === '' ? 'translation' : 'longText'}
         language={language}
         label={t('voice.transcript')}
         placeholder={placeholder}
         value={text}
         onChangeText={onChangeText}
-        style={styles.input}
+        style={[styles.input, text === '' && !isShort && styles.spacious]}
       />
     </TranscriptCard>
   );
@@ -117,6 +116,6 @@ const styles = StyleSheet.create({
   },
   language: { flex: 1 },
   actions: { flexDirection: 'row', marginRight: -spacing.md },
-  liveText: { minHeight: 112 },
-  input: { minHeight: 60, maxHeight: 182 },
+  spacious: { minHeight: 112 },
+  input: { minHeight: 52, maxHeight: 182 },
 });

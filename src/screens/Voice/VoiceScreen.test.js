@@ -200,11 +200,11 @@ describe('recognition failures', () => {
     [{ recognizerFault: 'unavailable' }, 'Speech recognition isn’t working'],
     [
       { isAirplaneMode: true, hasOfflineSpeechData: false },
-      'Speaking English needs a connection',
+      'Speech needs a connection',
     ],
     [
       { isAirplaneMode: true, recognizerFault: 'unavailable' },
-      'Speaking English needs a connection',
+      'Speech needs a connection',
     ],
   ])(
     'explains %j, with the microphone off and nothing charged',

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useLanguagePair } from '../../hooks/useLanguagePair';
-import { useSpeech } from '../../hooks/useSpeech';
+import { useSpeechActions } from '../../hooks/useSpeech';
 import { useSpeechInput } from '../../hooks/useSpeechInput';
 import { useTranslationRequest } from '../../hooks/useTranslationRequest';
 
@@ -10,7 +10,7 @@ import { useTranslationRequest } from '../../hooks/useTranslationRequest';
 export function useVoiceTranslation() {
   const { translator } = useServices();
   const { source, target, swapLanguages } = useLanguagePair();
-  const { autoSpeakEntry, stopSpeaking } = useSpeech();
+  const { autoSpeakEntry, stopSpeaking } = useSpeechActions();
   const speechInput = useSpeechInput();
   const [text, setText] = useState('');
 
