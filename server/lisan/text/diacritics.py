@@ -1,7 +1,7 @@
 """Restoration of the letters ç, ğ, ı, ö, ş and ü in Turkish that was typed without them."""
 
-from bisect import bisect_left
-from functools import cache
+from bisect import bisect_left, bisect_right
+from functools import cache, cached_property
 from itertools import takewhile
 from typing import Literal
 
@@ -25,6 +25,10 @@ class DiacriticsData(CamelCaseModel):
     pairs: dict[str, str]
     """The spelling of the first of two folded words, where it is not the default."""
 
+    @cached_property
+    def folded_words(self) -> list[str]:
+        return [fold_text(word) for word in self.words]
+
 
 @cache
 def load_diacritics_data() -> DiacriticsData:
@@ -47,19 +51,17 @@ def restore_diacritics(sentence: str) -> str:
     return get_pattern("detachedSuffix").sub(lambda match: _append_suffix(match[1], match[2]), restored)
 
 
-def list_spellings(word: str) -> list[str]:
+def _list_spellings(word: str) -> list[str]:
     """Return the valid lower-case spellings that `word` can stand for, the default first."""
-    words = load_diacritics_data().words
+    data = load_diacritics_data()
     key = fold_text(word)
-    start = end = bisect_left(words, key, key=fold_text)
-    while end < len(words) and fold_text(words[end]) == key:
-        end += 1
-    return [spelling for spelling in words[start:end] if is_spelling_of(word, spelling)]
+    spellings = data.words[bisect_left(data.folded_words, key) : bisect_right(data.folded_words, key)]
+    return [spelling for spelling in spellings if spelling == word or is_spelling_of(word, spelling)]
 
 
 def _correct_word(word: str, is_name: bool) -> str | None:
     """The writer has Turkish letters, so only an invalid word that could lack some of them changes."""
-    spellings = list_spellings(word)
+    spellings = _list_spellings(word)
     if is_name or not spellings or to_turkish_lower_case(word) in spellings:
         return None
     # Many foreign words differ from a Turkish word only by the dot of an "i".
@@ -69,16 +71,16 @@ def _correct_word(word: str, is_name: bool) -> str | None:
 def _restore_word(word: str, next_word: str, is_name: bool) -> str | None:
     if spelling := load_diacritics_data().pairs.get(fold_text(f"{word} {next_word}")):
         return spelling
-    if spellings := list_spellings(word):
+    if spellings := _list_spellings(word):
         return spellings[0]
     return None if is_name else _infer_spelling(fold_text(word))
 
 
 def _infer_spelling(key: str) -> str | None:
     """Spell the stem as the nearest listed word does, and the suffixes by the rules of sound harmony."""
-    words = load_diacritics_data().words
-    index = bisect_left(words, key, key=fold_text)
-    neighbors = words[max(index - 1, 0) : index + 1]
+    data = load_diacritics_data()
+    index = bisect_left(data.folded_words, key)
+    neighbors = data.words[max(index - 1, 0) : index + 1]
     stem = max((_get_shared_stem(word, key) for word in neighbors), key=len)
     return _append_suffix(stem, key[len(stem) :]) if len(stem) >= MIN_STEM_LENGTH else None
 

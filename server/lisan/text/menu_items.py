@@ -55,19 +55,23 @@ def _find_leading_entry(words: list[str]) -> tuple[GlossaryEntry | None, int]:
 
 
 def _compose_name(text: str, is_sentence: bool) -> str | None:
-    if text.count(" ") >= MAX_ITEM_WORD_COUNT:
+    words = text.split()
+    if len(words) > MAX_ITEM_WORD_COUNT:
         return None
-    terms = list(find_terms(text))
-    if " ".join(text[term.start : term.end] for term in terms) != text:
-        return None
-    names = [lower_english_initial(term.entry.english) for term in terms]
+    names = []
+    while words:
+        entry, word_count = _find_leading_entry(words)
+        if not entry:
+            return None
+        names.append(lower_english_initial(entry.english))
+        words = words[word_count:]
     adjectives = [name for name in names if get_pattern("englishAdjective").match(name)]
     complements = [name for name in names if get_pattern("englishComplement").match(name)]
     nouns = [name for name in names if name not in adjectives + complements]
     # In a sentence, a modifier after the noun is its predicate: "Çorba tuzlu." means that the soup is salty.
     if len(nouns) != 1 or (is_sentence and nouns[0] != names[-1]):
         return None
-    name = " ".join(adjectives + nouns)
+    name = " ".join([adjective for adjective in adjectives if not nouns[0].startswith(adjective)] + nouns)
     for complement in complements:
         continues_list = complement.startswith("with ") and " with " in name
         name += " " + (complement.replace("with", "and", 1) if continues_list else complement)

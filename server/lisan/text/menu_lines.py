@@ -1,8 +1,7 @@
 """Glossary matching in the lines of Turkish menus, signs and receipts: prices, portions, lists and headings."""
 
-from lisan.languages import ENGLISH
+from lisan.languages import ENGLISH, TURKISH
 from lisan.text.casing import capitalize_first, lower_english_initial
-from lisan.text.glossary import find_glossary_entry
 from lisan.text.menu_items import translate_item
 from lisan.text.rules import RULES, get_pattern
 from lisan.text.segment import Segment, create_segments, expand_pending, list_pending_texts, split_at_matches
@@ -35,16 +34,21 @@ def _is_prose(fields: list[Segment], segments: list[Segment]) -> bool:
 
 
 def _translate_field(field: str) -> list[Segment] | None:
-    segments = _translate_part(field) or _translate_list(field) or _translate_outer_clauses(field)
+    if get_pattern("indivisibleToken").search(field):
+        return None
+    segments = _translate_quantified_item(field) or _translate_list(field) or _translate_set_expression(field)
     return _capitalize_segments(segments) if segments and not field[0].islower() else segments
 
 
 def _translate_list(field: str) -> list[Segment] | None:
-    """Translate items between separators. At least half of them must be known."""
+    """Translate items between separators. At least half of them must be known, and the others short."""
     parts = _split_at_pattern(field, "listSeparator")
+    items = list_pending_texts(parts)
+    if any(_is_long_item(item) and not _translate_quantified_item(item) for item in items):
+        return None
     segments = expand_pending(_translate_separators(parts), _translate_quantified_item)
-    items, unknown_items = list_pending_texts(parts), list_pending_texts(segments)
-    if len(unknown_items) * 2 > len(items) or any(map(_is_long_item, unknown_items)):
+    unknown_items = list_pending_texts(segments)
+    if len(unknown_items) * 2 > len(items):
         return None
     # The verb of a Turkish sentence comes last: "Fındık, ceviz, badem içerir" is no list.
     if unknown_items and items[-1] in unknown_items and (_count_words(items[-1]) > 1 or len(items) == 2):
@@ -55,21 +59,23 @@ def _translate_list(field: str) -> list[Segment] | None:
 def _translate_quantified_item(item: str) -> list[Segment] | None:
     if segments := _translate_part(item):
         return segments
-    segments = expand_pending(_translate_separators(_split_at_pattern(item, "quantity")), _translate_part)
-    return None if list_pending_texts(segments) else segments
-
-
-def _translate_outer_clauses(sentence: str) -> list[Segment] | None:
-    """Translate a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?"."""
-    for separator in get_pattern("clauseSeparator").finditer(fold_text(sentence)):
-        head, tail = sentence[: separator.start()], sentence[separator.end() :]
-        if _is_set_expression(head) or _is_set_expression(tail):
-            return expand_pending([*create_segments(head), Segment(", "), *create_segments(tail)], _translate_field)
+    for pattern_name in ("finalPrice", "quantity"):
+        parts = _split_at_pattern(item, pattern_name)
+        if list_pending_texts(parts) != [item]:
+            segments = expand_pending(_translate_separators(parts), _translate_part)
+            if not list_pending_texts(segments):
+                return segments
     return None
 
 
-def _is_set_expression(clause: str) -> bool:
-    return _count_words(clause) > 1 and find_glossary_entry(clause) is not None
+def _translate_set_expression(sentence: str) -> list[Segment] | None:
+    """Translate a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?"."""
+    separator = get_pattern("setExpressionBoundary").search(fold_text(sentence))
+    if not separator:
+        return None
+    head, tail = sentence[: separator.start()], sentence[separator.end() :]
+    punctuation, tail = (". ", capitalize_first(tail, TURKISH)) if " " in tail else (", ", tail)
+    return expand_pending([*create_segments(head), Segment(punctuation), *create_segments(tail)], _translate_field)
 
 
 def _translate_part(part: str) -> list[Segment] | None:
@@ -96,4 +102,4 @@ def _is_long_item(text: str) -> bool:
 
 
 def _count_words(text: str) -> int:
-    return len(get_pattern("letters").findall(get_pattern("quantity").sub(" ", fold_text(text))))
+    return sum(1 for _ in get_pattern("letters").finditer(get_pattern("quantity").sub(" ", fold_text(text))))

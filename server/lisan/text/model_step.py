@@ -19,14 +19,14 @@ class ModelInput(NamedTuple):
     sentence: str
     masked: str
     revealed: str
-    """`masked`, with its prices and phone numbers readable."""
+    """`masked`, with its prices, codes and phone numbers readable."""
     placeholders: Placeholders
 
 
 def translate_with_model(
     sentences: Iterable[str], source: str, target: str, translate_sentences: SentenceTranslator
 ) -> dict[str, str]:
-    """Return the translation of each sentence. One whose price or phone number was altered is retried masked."""
+    """Return the translation of each sentence. One whose revealed token was altered is retried fully masked."""
 
     def run_model(texts: Iterable[str]) -> dict[str, str]:
         outputs = {text: text for text in texts}
@@ -65,7 +65,7 @@ def _clean_output(output: str, model_input: str, target: str) -> str:
 
 
 def _finish_output(output: str, item: ModelInput, source: str, target: str, is_revealed: bool) -> str:
-    output = apply_rewrites(output, RULES.output_rewrites.get(f"{source}-{target}", []), item.placeholders)
     restored = item.placeholders.restore_values(output, target, is_revealed)
+    restored = apply_rewrites(restored, RULES.output_rewrites.get(f"{source}-{target}", []), item.placeholders)
     needs_capital = item.sentence[0].isupper() and not get_pattern("protectedToken").match(restored)
     return capitalize_first(restored, target) if needs_capital else restored

@@ -26,19 +26,27 @@ class Placeholders:
 
     def mask_tokens(self, sentence: str) -> str:
         """Replace the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`."""
-        masked = get_pattern("protectedToken").sub(lambda token: self.add_value(token[0]), sentence)
+
+        def mask_token(token: regex.Match[str]) -> str:
+            neighbors = (sentence[max(token.start() - 1, 0) : token.start()], sentence[token.end() : token.end() + 1])
+            left_space, right_space = (
+                " " if get_pattern("attachedCharacter").match(text) else "" for text in neighbors
+            )
+            return left_space + self.add_value(token[0]) + right_space
+
+        masked = get_pattern("protectedToken").sub(mask_token, sentence)
         self._tokens = {key: value for key, value in self._values.items() if get_pattern("readableToken").match(value)}
         return masked
 
     def reveal_tokens(self, masked: str) -> str:
-        """Put back the prices and phone numbers, because a model words a sentence better when it can read them."""
+        """Put back the prices, codes and phone numbers, because a model words a sentence better with them."""
         return get_pattern("placeholder").sub(lambda match: self._tokens.get(match[1], match[1]) + match[2], masked)
 
     def has_revealed_tokens(self, output: str) -> bool:
         """Return whether `output` has each revealed token exactly as often as the source."""
         if not self._tokens:
             return True
-        counts = Counter(get_pattern("protectedToken").findall(output))
+        counts = Counter(token[0] for token in get_pattern("protectedToken").finditer(output))
         return all(counts[token] == count for token, count in Counter(self._tokens.values()).items())
 
     def restore_values(self, output: str, language: str, is_revealed: bool) -> str:

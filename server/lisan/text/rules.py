@@ -1,5 +1,6 @@
 """The word lists and patterns of `text_rules.json`, which the app reads too."""
 
+from collections.abc import Callable, Iterator
 from functools import cache
 
 import regex
@@ -47,13 +48,34 @@ class TextRules(CamelCaseModel):
 RULES = TextRules.model_validate_json((PACKAGE_DATA_DIRECTORY / "text_rules.json").read_bytes())
 
 
+class Pattern:
+    """A compiled pattern that holds the GIL. By default `regex` releases it, which costs more than these matches."""
+
+    def __init__(self, source: str) -> None:
+        # JavaScript's word boundary knows only ASCII letters.
+        self._pattern = regex.compile(source.replace(r"\b", r"(?a:\b)"))
+
+    def match(self, text: str) -> regex.Match[str] | None:
+        return self._pattern.match(text, concurrent=False)
+
+    def search(self, text: str) -> regex.Match[str] | None:
+        return self._pattern.search(text, concurrent=False)
+
+    def finditer(self, text: str) -> Iterator[regex.Match[str]]:
+        return self._pattern.finditer(text, concurrent=False)
+
+    def sub(self, replacement: str | Callable[[regex.Match[str]], str], text: str) -> str:
+        return self._pattern.sub(replacement, text, concurrent=False)
+
+
 @cache
-def compile_pattern(source: str) -> regex.Pattern[str]:
+def compile_pattern(source: str) -> Pattern:
     """Compile `source`, in which `<name>` stands for the fragment of that name."""
-    return regex.compile(_expand_fragments(source))
+    return Pattern(_expand_fragments(source))
 
 
-def get_pattern(name: str) -> regex.Pattern[str]:
+@cache
+def get_pattern(name: str) -> Pattern:
     return compile_pattern(RULES.patterns[name])
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from lisan.languages import ENGLISH, TURKISH
-from lisan.text.glossary import find_dish_by_english_name
+from lisan.text.glossary import find_dish_by_english_name, find_glossary_entry
 from lisan.text.layout import split_layout
 from lisan.text.menu_items import translate_item
 from lisan.text.menu_lines import translate_line
@@ -35,7 +35,11 @@ def translate_texts(
 
 def _segment_text(text: str, source: str, target: str) -> list[Segment]:
     """Split `text`, and translate the segments that the phrasebook or the glossary knows."""
-    segments = split_layout(normalize_text(text), source)
+    text = normalize_text(text)
+    # Line by line, the sign "SİGARA / İÇİLMEZ" would read "Smoking / Do not drink".
+    if source == TURKISH and get_pattern("wrappedSign").match(text) and (entry := find_glossary_entry(text)):
+        return [Segment(entry.english, glossary_id=entry.id)]
+    segments = split_layout(text, source)
     # An entry can span several sentences, so lookup runs both before and after sentence splitting.
     segments = expand_pending(segments, lambda line: _find_translation(line, source, target))
     segments = expand_pending(segments, lambda line: _split_line(line, source, target))

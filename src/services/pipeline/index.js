@@ -1,7 +1,7 @@
 // Translation of whole texts, through English. server/lisan/text/ has the same steps in Python.
 import { getTextRules } from '../../constants/languageData';
 import { ENGLISH, TURKISH } from '../../constants/languages';
-import { findDishByEnglishName } from './glossary';
+import { findDishByEnglishName, findGlossaryEntry } from './glossary';
 import { splitLayout } from './layout';
 import { translateItem } from './menuItems';
 import { translateLine } from './menuLines';
@@ -40,9 +40,18 @@ async function translateThroughEnglish(options) {
 }
 
 /** Splits `text`, and translates the segments that the phrasebook or the glossary knows. */
-function segmentText(text, source, target) {
+function segmentText(rawText, source, target) {
+  const text = normalizeText(rawText);
+  // Line by line, the sign "SİGARA / İÇİLMEZ" would read "Smoking / Do not drink".
+  const entry =
+    source === TURKISH &&
+    getPattern('wrappedSign').test(text) &&
+    findGlossaryEntry(text);
+  if (entry) {
+    return [{ text: entry.english, glossaryId: entry.id }];
+  }
   const lookUp = part => findTranslation(part, source, target);
-  let segments = splitLayout(normalizeText(text), source);
+  let segments = splitLayout(text, source);
   // An entry can span several sentences, so lookup runs both before and after sentence splitting.
   segments = expandPending(segments, lookUp);
   segments = expandPending(segments, line => splitLine(line, source, target));

@@ -50,16 +50,19 @@ function findLeadingEntry(words) {
 }
 
 function composeName(text, isSentence) {
-  if (text.split(' ').length > MAX_ITEM_WORD_COUNT) {
+  const words = text.split(/\s+/);
+  if (words.length > MAX_ITEM_WORD_COUNT) {
     return null;
   }
-  const terms = findTerms(text);
-  if (
-    terms.map(({ start, end }) => text.slice(start, end)).join(' ') !== text
-  ) {
-    return null;
+  const names = [];
+  while (words.length > 0) {
+    const { entry, wordCount } = findLeadingEntry(words);
+    if (!entry) {
+      return null;
+    }
+    names.push(lowerEnglishInitial(entry.english));
+    words.splice(0, wordCount);
   }
-  const names = terms.map(({ entry }) => lowerEnglishInitial(entry.english));
   const adjectives = names.filter(name =>
     getPattern('englishAdjective').test(name),
   );
@@ -73,9 +76,10 @@ function composeName(text, isSentence) {
   if (nouns.length !== 1 || (isSentence && nouns[0] !== names.at(-1))) {
     return null;
   }
+  const newAdjectives = adjectives.filter(word => !nouns[0].startsWith(word));
   const name = complements.reduce(
     appendComplement,
-    [...adjectives, ...nouns].join(' '),
+    [...newAdjectives, ...nouns].join(' '),
   );
   return capitalizeFirst(name, ENGLISH);
 }

@@ -1,12 +1,11 @@
 // Glossary matching in the lines of Turkish menus, signs and receipts: prices, portions, lists and headings.
 import { getTextRules } from '../../constants/languageData';
-import { ENGLISH } from '../../constants/languages';
+import { ENGLISH, TURKISH } from '../../constants/languages';
 import {
   capitalizeFirst,
   lowerEnglishInitial,
   startsWithLowerCase,
 } from './casing';
-import { findGlossaryEntry } from './glossary';
 import { translateItem } from './menuItems';
 import { findMatches, getOwnValue, getPattern, replaceMatches } from './rules';
 import {
@@ -50,25 +49,31 @@ function isProse(fields, segments) {
 }
 
 function translateField(field) {
+  if (getPattern('indivisibleToken').test(field)) {
+    return null;
+  }
   const segments =
-    translatePart(field) ??
+    translateQuantifiedItem(field) ??
     translateList(field) ??
-    translateOuterClauses(field);
+    translateSetExpression(field);
   return segments && !startsWithLowerCase(field)
     ? capitalizeSegments(segments)
     : segments;
 }
 
-/** Translates items between separators. At least half of them must be known. */
+/** Translates items between separators. At least half of them must be known, and the others short. */
 function translateList(field) {
   const parts = splitAtPattern(field, 'listSeparator');
+  const items = listPendingTexts(parts);
+  if (items.some(item => isLongItem(item) && !translateQuantifiedItem(item))) {
+    return null;
+  }
   const segments = expandPending(
     translateSeparators(parts),
     translateQuantifiedItem,
   );
-  const items = listPendingTexts(parts);
   const unknownItems = listPendingTexts(segments);
-  if (unknownItems.length * 2 > items.length || unknownItems.some(isLongItem)) {
+  if (unknownItems.length * 2 > items.length) {
     return null;
   }
   // The verb of a Turkish sentence comes last: "Fındık, ceviz, badem içerir" is no list.
@@ -83,35 +88,37 @@ function translateList(field) {
 }
 
 function translateQuantifiedItem(item) {
-  const segments =
+  return (
     translatePart(item) ??
-    expandPending(
-      translateSeparators(splitAtPattern(item, 'quantity')),
-      translatePart,
-    );
+    translateAroundMatches(item, 'finalPrice') ??
+    translateAroundMatches(item, 'quantity')
+  );
+}
+
+function translateAroundMatches(item, patternName) {
+  const parts = splitAtPattern(item, patternName);
+  const segments = expandPending(translateSeparators(parts), translatePart);
   return listPendingTexts(segments).length > 0 ? null : segments;
 }
 
 /** Translates a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?". */
-function translateOuterClauses(sentence) {
-  const separators = findMatches(
-    getPattern('clauseSeparator'),
+function translateSetExpression(sentence) {
+  const [separator] = findMatches(
+    getPattern('setExpressionBoundary'),
     foldText(sentence),
   );
-  for (const { start, end } of separators) {
-    const [head, tail] = [sentence.slice(0, start), sentence.slice(end)];
-    if (isSetExpression(head) || isSetExpression(tail)) {
-      return expandPending(
-        [...createSegments(head), { text: ', ' }, ...createSegments(tail)],
-        translateField,
-      );
-    }
+  if (!separator) {
+    return null;
   }
-  return null;
-}
-
-function isSetExpression(clause) {
-  return countWords(clause) > 1 && findGlossaryEntry(clause) !== undefined;
+  const head = sentence.slice(0, separator.start);
+  const remainder = sentence.slice(separator.end);
+  const [punctuation, tail] = remainder.includes(' ')
+    ? ['. ', capitalizeFirst(remainder, TURKISH)]
+    : [', ', remainder];
+  return expandPending(
+    [...createSegments(head), { text: punctuation }, ...createSegments(tail)],
+    translateField,
+  );
 }
 
 function translatePart(part) {

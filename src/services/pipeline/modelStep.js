@@ -9,7 +9,7 @@ import { applyRewrites, maskDishNames } from './rewrites';
 import { getPattern, hasLetters, replaceMatches } from './rules';
 import { isQuestion } from './sentences';
 
-/** Resolves to a Map from each sentence to its translation. One whose price or phone number was altered is retried masked. */
+/** Resolves to a Map from each sentence to its translation. One whose revealed token was altered is retried fully masked. */
 export async function translateWithModel(sentences, options) {
   const inputs = [...new Set(sentences)].map(sentence =>
     prepareInput(sentence, options),
@@ -80,8 +80,11 @@ function cleanOutput(output, modelInput, target) {
 function finishOutput(output, input, isRevealed, { source, target }) {
   const { sentence, placeholders } = input;
   const rules = getTextRules().outputRewrites[`${source}-${target}`];
-  const rewritten = applyRewrites(output, rules, placeholders);
-  const restored = placeholders.restoreValues(rewritten, target, isRevealed);
+  const restored = applyRewrites(
+    placeholders.restoreValues(output, target, isRevealed),
+    rules,
+    placeholders,
+  );
   const needsCapital =
     startsWithUpperCase(sentence) &&
     restored.search(getPattern('protectedToken')) !== 0;

@@ -26,8 +26,18 @@ export class Placeholders {
 
   /** Replaces the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`. */
   maskTokens(sentence) {
-    const masked = replaceMatches('protectedToken', sentence, token =>
-      this.addValue(token),
+    const masked = replaceMatches(
+      'protectedToken',
+      sentence,
+      (token, start) => {
+        const neighbors = [start - 1, start + token.length];
+        const [leftSpace, rightSpace] = neighbors.map(index =>
+          getPattern('attachedCharacter').test(sentence.charAt(index))
+            ? ' '
+            : '',
+        );
+        return leftSpace + this.addValue(token) + rightSpace;
+      },
     );
     this.tokens = new Map(
       [...this.values].filter(([, value]) =>
@@ -37,7 +47,7 @@ export class Placeholders {
     return masked;
   }
 
-  /** Puts back the prices and phone numbers, because a model words a sentence better when it can read them. */
+  /** Puts back the prices, codes and phone numbers, because a model words a sentence better with them. */
   revealTokens(masked) {
     return replaceMatches(
       'placeholder',
