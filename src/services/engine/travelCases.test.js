@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import {
   createEngineAdapters,
@@ -8,9 +8,12 @@ import diacritics from '../../../server/lisan/data/turkish_diacritics.json';
 import { translateTexts } from '../pipeline';
 import { loadTranslationModel } from '.';
 
-const CASES = readFileSync('server/tests/vectors/travel_cases.jsonl', 'utf8')
-  .trim()
-  .split('\n')
+const VECTORS_DIRECTORY = 'server/tests/vectors';
+const CASES = readdirSync(VECTORS_DIRECTORY)
+  .filter(name => name.endsWith('_cases.jsonl'))
+  .flatMap(name =>
+    readFileSync(`${VECTORS_DIRECTORY}/${name}`, 'utf8').trim().split('\n'),
+  )
   .map(line => JSON.parse(line));
 const DIRECTIONS = ['en-tr', 'tr-en'];
 
