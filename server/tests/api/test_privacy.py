@@ -1,6 +1,8 @@
 """A word that occurs only in the requests must occur nowhere else."""
 
 import json
+import socket
+import subprocess
 
 import httpx
 import pytest
@@ -96,6 +98,31 @@ def test_image_is_recognized_without_a_temporary_file(client, draw_sign, tmp_pat
     response = client.post("/ocr", files={"image": draw_sign(PRIVATE_WORD)})
 
     assert response.json()["blocks"][0]["text"] == PRIVATE_WORD
+
+
+def test_requests_connect_to_redis_only(create_client, settings, send_private_requests, monkeypatch):
+    ports = set()
+    connect_socket = socket.socket.connect
+
+    def record_connection(connection, address):
+        ports.add(address[1])
+        if address[1] != settings.redis_url.port:
+            raise ConnectionRefusedError
+        connect_socket(connection, address)
+
+    monkeypatch.setattr(socket.socket, "connect", record_connection)
+
+    send_private_requests(create_client())
+
+    assert ports == {settings.redis_url.port}
+
+
+def test_import_disables_the_telemetry_of_onnx_runtime(start_process):
+    script = "import os, lisan; print(os.environ['ORT_DISABLE_TELEMETRY'])"
+
+    process = start_process("-c", script, environment={"ORT_DISABLE_TELEMETRY": "0"}, stdout=subprocess.PIPE)
+
+    assert process.communicate()[0] == b"1\n"
 
 
 @pytest.mark.usefixtures("failing_translation")
