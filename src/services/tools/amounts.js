@@ -114,6 +114,8 @@ function normalizeCharacters(text) {
       .replace(/[\uff00-\uffef]/g, character => character.normalize('NFKC'))
       .replace(/\p{Cf}/gu, '')
       .replace(/[\u2010-\u2014\u2212]/g, '-')
+      // The point of `Rs.500` ends an abbreviation.
+      .replace(/([a-z])\./gi, '$1')
       // The dash of `250,-` stands for zero decimals.
       .replace(/(\d[.,])-(?!\d)/, '$1')
       .replace(/['’]/g, ' ')
