@@ -14,9 +14,10 @@ if TYPE_CHECKING:
     from rapidocr.ch_ppocr_det.utils import TextDetOutput
 
 # The detector's time and memory are proportional to its input's area.
-INPUT_PIXEL_COUNT = 700_000
+INPUT_PIXEL_COUNT = 550_000
 INPUT_SIDE_MULTIPLE = 32
 MAX_SCALE = 1.5
+MIN_SIDE_LENGTH = 6
 
 
 def detect_lines(pixels: MatLike) -> list[Rectangle]:
@@ -28,4 +29,5 @@ def detect_lines(pixels: MatLike) -> list[Rectangle]:
     if quadrilaterals is None:
         return []
     rotated_boxes = (cv2.minAreaRect((corners * size / input_size).astype(np.float32)) for corners in quadrilaterals)
-    return [Rectangle(x, y, width, height, angle) for (x, y), (width, height), angle in rotated_boxes]
+    areas = (Rectangle(x, y, width, height, angle) for (x, y), (width, height), angle in rotated_boxes)
+    return [area for area in areas if min(area.width, area.height) >= MIN_SIDE_LENGTH]

@@ -1,7 +1,6 @@
 """PP-OCR's character probabilities for each frame (a vertical strip) of a line, calibrated for Turkish."""
 
 import math
-from functools import cache
 
 import cv2
 import numpy as np
@@ -10,7 +9,7 @@ from cv2.typing import MatLike
 from numpy.typing import NDArray
 
 from lisan.ocr.geometry import resize_pixels
-from lisan.ocr.models import load_alphabet, load_recognizer
+from lisan.ocr.models import get_class_indexes, load_alphabet, load_recognizer
 
 Frame = dict[str, float]
 """The probability of each candidate character. The empty string is the CTC blank."""
@@ -39,10 +38,6 @@ MIN_ODDS = 0.04
 # These letters differ from their capitals only in size, so the rest of the word decides their case.
 CASE_AMBIGUOUS_LETTERS = frozenset("coösuüvwxz")
 CAPITAL_ODDS = 0.2
-# The model never reports the lira sign. It reports one of these characters, or t, € or a blank with these as
-# runners-up, which they are not for a real t or €.
-LIRA_LOOKALIKES = "も毛七屯₤"
-MIN_LIRA_EVIDENCE = 3e-4
 
 INPUT_HEIGHT = 48
 MAX_INPUT_WIDTH = 3200
@@ -75,12 +70,6 @@ def create_frame(probabilities: NDArray[np.float32], *, has_turkish: bool, has_c
     return frame
 
 
-def find_lira_frames(probabilities: NDArray[np.float32]) -> list[int]:
-    """Return the indexes of the frames that resemble the lira sign, most similar first."""
-    evidence = probabilities[:, _get_class_indexes(LIRA_LOOKALIKES)].sum(axis=1)
-    return [int(index) for index in np.argsort(-evidence) if evidence[index] > MIN_LIRA_EVIDENCE]
-
-
 def _estimate_horizontal_scale(line: MatLike) -> float:
     """Widen condensed type, whose letters would share frames, and narrow wide type, which saves time."""
     middle_rows = cv2.cvtColor(line[INPUT_HEIGHT * 3 // 8 : INPUT_HEIGHT * 5 // 8], cv2.COLOR_BGR2GRAY)
@@ -94,7 +83,7 @@ def _estimate_horizontal_scale(line: MatLike) -> float:
 
 def _calibrate_turkish_letters(frame: Frame, probabilities: NDArray[np.float32]) -> None:
     def get_evidence(letter: str) -> float:
-        return float(probabilities[_get_class_indexes(letter + TURKISH_LOOKALIKES.get(letter, ""))].sum())
+        return float(probabilities[get_class_indexes(letter + TURKISH_LOOKALIKES.get(letter, ""))].sum())
 
     for letter, lookalikes in TURKISH_LOOKALIKES.items():
         if not frame.keys().isdisjoint(lookalikes):
@@ -105,8 +94,3 @@ def _calibrate_turkish_letters(frame: Frame, probabilities: NDArray[np.float32])
             odds = max(MIN_ODDS, math.exp(bias) * get_evidence(letter) / max(get_evidence(rival), 1e-12))
             frame[rival] = pair_probability / (1 + odds)
             frame[letter] = frame[rival] * odds
-
-
-@cache
-def _get_class_indexes(characters: str) -> list[int]:
-    return [index for index, character in enumerate(load_alphabet()) if character and character in characters]

@@ -5,15 +5,16 @@ from io import BytesIO
 
 import numpy as np
 from cv2.typing import MatLike
-from pi_heif import register_heif_opener
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
 
 from lisan.ocr.errors import TooManyPixelsError, TruncatedImageError, UnsupportedImageError
 
 register_heif_opener(decode_threads=1)
 
-# The decoders differ in memory per pixel: JPEG decodes at a reduced scale, and WebP holds four copies.
-MAX_PIXEL_COUNTS = {"JPEG": 52_000_000, "MPO": 52_000_000, "HEIF": 25_000_000, "PNG": 25_000_000, "WEBP": 16_000_000}
+# Each limit keeps its decoder under about 200 MB. Baseline JPEG decodes at a reduced scale; WebP holds four copies.
+MAX_PIXEL_COUNTS = {"JPEG": 52_000_000, "MPO": 52_000_000, "HEIF": 25_000_000, "PNG": 17_000_000, "WEBP": 13_000_000}
+MAX_PROGRESSIVE_JPEG_PIXEL_COUNT = 25_000_000
 FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_SIDE_LENGTH = 2048
 SIDEWAYS_EXIF_ORIENTATIONS = {5, 6, 7, 8}
@@ -45,7 +46,8 @@ def decode_image(content: bytes) -> UprightImage:
 
 def _load_upright_image(image: Image.Image) -> UprightImage:
     width, height = image.size
-    max_pixel_count = MAX_PIXEL_COUNTS[str(image.format)]
+    is_progressive = image.format in ("JPEG", "MPO") and "progressive" in image.info
+    max_pixel_count = MAX_PROGRESSIVE_JPEG_PIXEL_COUNT if is_progressive else MAX_PIXEL_COUNTS[str(image.format)]
     if width * height > max_pixel_count:
         raise TooManyPixelsError(f"image has {width * height} pixels; the {image.format} limit is {max_pixel_count}")
 

@@ -15,17 +15,17 @@ NGRAM_LENGTH = 5
 BOUNDARY = " "
 SMOOTHING_COUNT = 6
 UNIFORM_PROBABILITY = 1 / 30
+# A clearly printed foreign letter must outweigh the model.
+MIN_LETTER_PROBABILITY = 1e-4
 UNLISTED_WORD_PROBABILITY = 0.2
 MIN_GLOSSARY_WORD_FREQUENCY = 2e-5
 # Scores are relative to this log probability per letter, so that omitting a letter is no advantage.
 TYPICAL_LOG_PROBABILITY = -2.6
 
-WORD_LIST_PATHS = wordfreq.available_languages("small")
-
 
 class LanguageModel:
     def __init__(self, language: str, frequencies: dict[str, float]) -> None:
-        self._to_lower_case = to_turkish_lower_case if language == TURKISH else str.lower
+        self._to_lower_case = to_turkish_lower_case if language == TURKISH else str.casefold
         self._frequencies = frequencies
         padded_words = (f"{BOUNDARY}{word}{BOUNDARY}" for word in frequencies)
         longest_ngrams = Counter(
@@ -46,7 +46,7 @@ class LanguageModel:
         for start in reversed(range(len(ngram))):
             count, context_count = self._ngram_counts.get(ngram[start:], 0), self._ngram_counts.get(ngram[start:-1], 0)
             probability = (count + SMOOTHING_COUNT * probability) / (context_count + SMOOTHING_COUNT)
-        return math.log(probability) - TYPICAL_LOG_PROBABILITY
+        return math.log(max(probability, MIN_LETTER_PROBABILITY)) - TYPICAL_LOG_PROBABILITY
 
     def score_word(self, word: str, letter_score: float) -> float:
         """Return the score of a complete word. `letter_score` is the sum of `score_last_letter` over its prefixes."""
@@ -58,9 +58,10 @@ class LanguageModel:
 
 @lru_cache(maxsize=4)
 def load_language_model(language: str) -> LanguageModel:
-    """Load the model of `language`, which is a key of `WORD_LIST_PATHS`."""
+    """Load the model of `language`. Without a word list, it rates all letters alike."""
+    path = wordfreq.available_languages("small").get(language)
     frequencies: dict[str, float] = {}
-    for index, words in enumerate(wordfreq.read_cBpack(WORD_LIST_PATHS[language])):
+    for index, words in enumerate(wordfreq.read_cBpack(path) if path else []):
         frequencies |= dict.fromkeys(filter(str.isalpha, words), wordfreq.cB_to_freq(-index))
     if language == TURKISH:
         for entry in load_glossary():

@@ -36,6 +36,9 @@ def group_into_blocks(lines: Sequence[Line], page_angle: float) -> list[list[Lin
             prices = sorted(
                 prices_by_item.get(paragraph[-1], []), key=lambda line: line.rectangle.get_bounds(page_angle)
             )
+            if prices:
+                # The detector often includes the first dots of a leader.
+                paragraph[-1] = replace(paragraph[-1], text=paragraph[-1].text.rstrip(" ."))
             rows.append([paragraph, *([price] for price in prices)])
 
     areas = [enclose_rectangles((line.rectangle for block in row for line in block), page_angle) for row in rows]

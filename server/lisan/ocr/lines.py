@@ -7,8 +7,7 @@ from itertools import pairwise
 import regex
 
 from lisan.ocr.geometry import Rectangle
-from lisan.ocr.scripts import join_words
-from lisan.ocr.words import Word, get_mean_confidence
+from lisan.ocr.words import Word, get_mean_confidence, join_words
 
 PRICE = regex.compile(r"(?:[\p{Sc}*] ?)?\d[\d.,]*(?: ?(?:\p{Sc}|TL|tl|Tl))?[.-]?")
 # Distances are in line heights.

@@ -24,6 +24,12 @@ def load_detector() -> "rapidocr.RapidOCR":
             "Global.use_vertical_padding": False,
             "Det.model_path": str(MODEL_DIRECTORY / "PP-OCRv6_det_small.onnx"),
             "Det.limit_side_len": 32,
+            "Det.mean": [0.485, 0.456, 0.406],
+            "Det.std": [0.229, 0.224, 0.225],
+            # Low thresholds keep faint lines. The recognizer's confidence removes the false ones.
+            "Det.thresh": 0.2,
+            "Det.box_thresh": 0.35,
+            "Det.unclip_ratio": 1.5,
             "EngineConfig.onnxruntime.intra_op_num_threads": 1,
         }
     )
@@ -44,3 +50,8 @@ def load_recognizer() -> onnxruntime.InferenceSession:
 def load_alphabet() -> list[str]:
     """Return the character of each of the recognizer's classes. The CTC blank is the empty string."""
     return ["", *load_recognizer().get_modelmeta().custom_metadata_map["character"].splitlines(), " "]
+
+
+@cache
+def get_class_indexes(characters: str) -> list[int]:
+    return [index for index, character in enumerate(load_alphabet()) if character and character in characters]

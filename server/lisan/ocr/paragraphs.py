@@ -14,7 +14,9 @@ UNSPACED_LETTER = r"[\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}ー、。，]"
 SENTENCE_END = regex.compile(r"[.!?:。！？؟।]['\"”’)]?$")
 HYPHENATED_END = regex.compile(r"\p{L}-$")
 LIST_MARKER = regex.compile(r"[-–•·*]|\d{1,2}[.)-] ")
-CONNECTIVE_END = regex.compile(r"(?:[,&、，،]|\b(?:ve|veya|ile|için|İÇİN|and|or|of|the|to|for|with|not))$", regex.I)
+CONNECTIVE_END = regex.compile(
+    r"(?:[,&、，،]|\b(?:ve|veya|ile|için|İÇİN|and|or|of|the|to|for|with|not|^no|please|lütfen))$", regex.I
+)
 # Turkish sentences end with the predicate: YASAKTIR, BASMAYINIZ, GİRİLMEZ, YAPILIR, ARANIYOR, EDERİZ.
 TURKISH_PREDICATE_END = regex.compile(
     r"(?:\w{3}[dt][ıiuü]r|\w{2}[ıiuü]n[ıiuü]z|\w{2}[lnae]m[ae]z|\w{2}[ıiuü][ln][ıiuü]r|\wyor|\w[ae]r[ıi]z|m[ae]y[ıi]n)$"
@@ -62,7 +64,8 @@ def _is_prose(stack: Sequence[Line]) -> bool:
 
 def _completes_sentence(line: Line, following_lines: Sequence[Line]) -> bool:
     """Return whether `line` starts a sign's short sentence, which ends within the next two lines."""
-    return not _ends_sentence(line.text) and any(_ends_sentence(other.text) for other in following_lines[:2])
+    texts = (other.text for other in following_lines[:2] if other.text.isupper() == line.text.isupper())
+    return not _ends_sentence(line.text) and any(map(_ends_sentence, texts))
 
 
 def _ends_sentence(text: str) -> bool:

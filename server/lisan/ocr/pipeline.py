@@ -11,11 +11,11 @@ from lisan.ocr.geometry import Rectangle, crop_rectangle, normalize_angle
 from lisan.ocr.images import decode_image
 from lisan.ocr.layout import enclose_block, group_into_blocks
 from lisan.ocr.lines import create_lines
+from lisan.ocr.mixed_scripts import MixedScriptRecognizer
 from lisan.ocr.orientation import find_page_angle, orient_line
 from lisan.ocr.paddle import PaddleRecognizer
 from lisan.ocr.paragraphs import join_lines
 from lisan.ocr.schemas import OcrResponse, TextBlock, TextBox
-from lisan.ocr.scripts import merge_readings
 from lisan.ocr.tesseract import TESSERACT_NAMES, TesseractRecognizer
 from lisan.ocr.words import Word
 from lisan.settings import Settings
@@ -50,7 +50,7 @@ def _open_recognizer(languages: Sequence[str], settings: Settings) -> Iterator[C
         yield paddle.read_words
         return
     with closing(TesseractRecognizer(tesseract_languages, settings)) as tesseract:
-        yield lambda crop: merge_readings(paddle.read_words(crop), tesseract.read_words(crop), paddle.is_known_word)
+        yield MixedScriptRecognizer(paddle, tesseract).read_words
 
 
 def _create_box(rectangle: Rectangle, scale: float) -> TextBox:

@@ -1,10 +1,12 @@
 """Tesseract, which reads the languages whose letters PP-OCR lacks."""
 
+import math
 from collections.abc import Sequence
 from pathlib import Path
 
 import cv2
 import numpy as np
+import regex
 from cv2.typing import MatLike
 from tesserocr import OEM, PSM, PyTessBaseAPI
 
@@ -28,10 +30,12 @@ SYSTEM_DATA_DIRECTORIES = (
 # Tesseract reports each syllable of these as a word. The setting that corrects this breaks right-to-left spacing.
 SYLLABIC_LANGUAGES = {"ko", "th"}
 INPUT_HEIGHT = 56
+MAX_INPUT_WIDTH = 8000
 MARGIN_WIDTH = 12
 # Each attempt is a page segmentation mode and a horizontal scale.
-ATTEMPTS = ((PSM.SINGLE_LINE, 1.2), (PSM.RAW_LINE, 1.2), (PSM.SINGLE_LINE, 1.7))
+ATTEMPTS = ((PSM.SINGLE_LINE, 1.3), (PSM.RAW_LINE, 1.3), (PSM.SINGLE_LINE, 1))
 SUFFICIENT_CONFIDENCE = 0.85
+DIRECTION_MARK = regex.compile(r"\p{Bidi_Control}")
 
 
 def find_data_directory(settings: Settings) -> Path:
@@ -65,8 +69,8 @@ class TesseractRecognizer:
         readings = []
         for segmentation_mode, horizontal_scale in ATTEMPTS:
             self._api.SetPageSegMode(segmentation_mode)
-            width = round(crop.shape[1] * horizontal_scale * INPUT_HEIGHT / crop.shape[0])
-            words = self._recognize_line(_convert_to_dark_on_light(resize_pixels(crop, width, INPUT_HEIGHT)))
+            width = min(math.ceil(crop.shape[1] * horizontal_scale * INPUT_HEIGHT / crop.shape[0]), MAX_INPUT_WIDTH)
+            words = self._recognize_line(_convert_to_black_on_white(resize_pixels(crop, width, INPUT_HEIGHT)))
             readings.append(words)
             if get_mean_confidence(words) >= SUFFICIENT_CONFIDENCE:
                 break
@@ -76,12 +80,13 @@ class TesseractRecognizer:
         self._api.End()
 
     def _recognize_line(self, gray: MatLike) -> list[Word]:
-        padded = np.pad(gray, MARGIN_WIDTH, constant_values=np.percentile(gray, 70))
+        padded = np.pad(gray, MARGIN_WIDTH, constant_values=255)
         height, width = padded.shape
         self._api.SetImageBytes(padded.tobytes(), width, height, 1, width)
-        line_text = self._api.GetUTF8Text()
+        outputs = self._api.GetUTF8Text(), self._api.GetTSVText(0)
+        line_text, table = (DIRECTION_MARK.sub("", output) for output in outputs)
         # Unlike tesserocr's result iterator, the TSV output has right-to-left words in logical order.
-        rows = (row.split("\t")[-6:] for row in self._api.GetTSVText(0).splitlines())
+        rows = (row.split("\t")[-6:] for row in table.splitlines())
         fragments = []
         for left, _, fragment_width, _, confidence, text in rows:
             if text.strip():
@@ -110,8 +115,10 @@ def _join_fragments(fragments: Sequence[Word], line_text: str) -> list[Word]:
     ]
 
 
-def _convert_to_dark_on_light(crop: MatLike) -> MatLike:
-    gray = cv2.cvtColor(crop, cv2.COLOR_BGR2GRAY)
-    gray = cv2.normalize(gray, gray, 0, 255, cv2.NORM_MINMAX)
+def _convert_to_black_on_white(line: MatLike) -> MatLike:
+    """Remove the background, including shadows, which Tesseract's global threshold would turn into ink."""
+    gray = cv2.cvtColor(line, cv2.COLOR_BGR2GRAY)
     # The top and bottom rows are mostly background.
-    return cv2.bitwise_not(gray) if gray[[0, 1, -2, -1]].mean() < gray.mean() else gray
+    operation = cv2.MORPH_TOPHAT if gray[[0, 1, -2, -1]].mean() < gray.mean() else cv2.MORPH_BLACKHAT
+    ink = cv2.morphologyEx(gray, operation, np.ones((INPUT_HEIGHT // 2, INPUT_HEIGHT // 2), np.uint8))
+    return np.interp(ink, np.percentile(ink, (40, 99)), (255, 0)).astype(np.uint8)

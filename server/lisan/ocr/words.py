@@ -2,6 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import groupby
+
+import regex
+
+RIGHT_TO_LEFT_LETTER = regex.compile(r"[\p{Arabic}\p{Hebrew}]")
 
 
 @dataclass(frozen=True)
@@ -16,6 +21,13 @@ class Word:
     @property
     def center(self) -> float:
         return (self.start + self.end) / 2
+
+
+def join_words(words: Sequence[Word]) -> str:
+    """Return the text, in logical order, of `words` that run from left to right."""
+    texts = [word.text for word in words]
+    runs = [(is_rtl, list(run)) for is_rtl, run in groupby(texts, lambda text: bool(RIGHT_TO_LEFT_LETTER.search(text)))]
+    return " ".join(text for is_rtl, run in reversed(runs) for text in (run[::-1] if is_rtl else run))
 
 
 def get_mean_confidence(words: Sequence[Word]) -> float:
