@@ -3,6 +3,10 @@ import { DevSettings } from 'react-native';
 import { createPhoneBilling } from './phoneBilling';
 import { createTestDevice } from './testing/createTestDevice';
 
+jest.mock('react-native/Libraries/Utilities/DevSettings', () => ({
+  default: { addMenuItem: jest.fn() },
+}));
+
 it('keeps a purchase across a restart', async () => {
   const { adapters } = await createTestDevice();
   await createPhoneBilling(adapters).purchase('premium.monthly');
@@ -15,9 +19,9 @@ it('keeps a purchase across a restart', async () => {
 
 it('selects the next value of a control from the developer menu', async () => {
   const handlers = new Map();
-  jest
-    .spyOn(DevSettings, 'addMenuItem')
-    .mockImplementation((title, handler) => handlers.set(title, handler));
+  DevSettings.addMenuItem.mockImplementation((title, handler) =>
+    handlers.set(title, handler),
+  );
   const billing = createPhoneBilling((await createTestDevice()).adapters);
   await billing.getPlans();
 

@@ -42,6 +42,9 @@ export async function loadSubscription({ billing, deviceStatus, loadStore }) {
   }
 
   function cacheEntitlement({ isPremium, productId, expiresAt }) {
+    if (!isPremium && !cache.getState().isPremium) {
+      return;
+    }
     cache.setState({
       isPremium,
       productId,

@@ -149,6 +149,12 @@ describe('cache', () => {
     expect(await checkPremiumAfterRestart(device, -0.25)).toBe(true);
   });
 
+  it('is not written for a free user', async () => {
+    const { device } = await launchApp();
+
+    expect(device.storedValues.has('entitlement')).toBe(false);
+  });
+
   it('ignores a stored entitlement without lastCheckedAt', async () => {
     const device = await createTestDevice({
       controls: { storeFault: 'unreachable' },

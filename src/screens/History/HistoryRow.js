@@ -8,6 +8,7 @@ import { OfflineBadge } from '../../components/OfflineBadge';
 import { StarButton } from '../../components/StarButton';
 import { useServices } from '../../context/ServicesContext';
 import { useHistoryDeletion } from '../../hooks/useHistoryDeletion';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { spacing } from '../../theme/tokens';
 import { showErrorToast } from '../../utils/toast';
@@ -43,6 +44,7 @@ function EntryRow({ entry }) {
       item={entry}
       route="HistoryEntry"
       arrow="→"
+      badge={entry.offline && <OfflineBadge />}
       label={`${sourceExcerpt}, ${translatedExcerpt}, ${t(`history.modes.${entry.mode}`)}`}
       cornerButton={
         <StarButton
@@ -71,7 +73,6 @@ function EntryRow({ entry }) {
           {translatedExcerpt}
         </Text>
       </View>
-      {entry.offline && <OfflineBadge />}
     </ItemCard>
   );
 }
@@ -85,6 +86,7 @@ function SessionRow({ session }) {
       item={session}
       route="SavedConversation"
       arrow="⇄"
+      badge={<Badge tone="primary" label={turnCountText} />}
       label={`${session.title}, ${t('history.savedConversation')}, ${turnCountText}`}
     >
       <View style={styles.texts}>
@@ -95,16 +97,24 @@ function SessionRow({ session }) {
           {session.sourceText}
         </Text>
       </View>
-      <Badge tone="primary" label={turnCountText} />
     </ItemCard>
   );
 }
 
 /** `cornerButton` is a sibling of the card, because a screen reader cannot reach a button inside a button. */
-function ItemCard({ item, route, arrow, label, cornerButton, children }) {
+function ItemCard({
+  item,
+  route,
+  arrow,
+  label,
+  badge,
+  cornerButton,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getLanguageName = useLanguageName();
+  const isNarrow = useIsNarrow();
   const { deleteItem } = useHistoryDeletion();
   const languages = `${getLanguageName(item.sourceLang)} ${arrow} ${getLanguageName(item.targetLang)}`;
   const time = formatTime(item.createdAt);
@@ -144,7 +154,11 @@ function ItemCard({ item, route, arrow, label, cornerButton, children }) {
             · {time}
           </Text>
         </View>
-        <View style={styles.body}>{children}</View>
+        <View style={styles.body}>
+          {children}
+          {!isNarrow && badge}
+        </View>
+        {isNarrow && badge && <View style={styles.body}>{badge}</View>}
       </Card>
       {cornerButton}
     </SwipeToDelete>

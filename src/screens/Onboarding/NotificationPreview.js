@@ -9,13 +9,21 @@ import { spacing } from '../../theme/tokens';
 
 const SAMPLE_KEY = 'notifications.messages.2';
 
-/** An illustration: one of the daily notifications, on top of a stack. */
 export function NotificationPreview() {
-  const { t } = useTranslation();
-
   return (
     <View style={styles.container}>
       <IconBadge icon={Bell} size={88} isRound style={styles.bell} />
+      <NotificationStack />
+    </View>
+  );
+}
+
+/** One of the daily notifications, on top of two more. */
+export function NotificationStack() {
+  const { t } = useTranslation();
+
+  return (
+    <View>
       <Card style={styles.notification}>
         <IconBadge icon={Languages} tone="filled" />
         <View style={styles.texts}>

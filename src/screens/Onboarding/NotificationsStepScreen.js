@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/common';
 import { NotificationsDeniedBanner } from '../../components/NotificationsDeniedBanner';
 import { useServices } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
-import { NotificationPreview } from './NotificationPreview';
+import { NotificationPreview, NotificationStack } from './NotificationPreview';
 import { OnboardingStep } from './OnboardingStep';
+
+// Below this height `OnboardingStep` hides the illustration, but the sample notification alone still fits.
+const MIN_REGULAR_HEIGHT = 660;
 
 export function NotificationsStepScreen() {
   const { t } = useTranslation();
   const { settings } = useServices();
   const { status, requestPermission } = usePermission('notifications');
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const isDenied = status === 'denied';
 
   function finishOnboarding({ notificationsOn }) {
@@ -51,6 +55,7 @@ export function NotificationsStepScreen() {
         )
       }
     >
+      {isShort && !isDenied && <NotificationStack />}
       {isDenied && <NotificationsDeniedBanner />}
     </OnboardingStep>
   );

@@ -38,7 +38,9 @@ export function SubscriptionCard() {
   }
   const subtitle = expiresAt
     ? t('settings.subscription.activeUntil', {
-        date: dayjs(expiresAt).locale(i18n.language).format('D MMM YYYY'),
+        date: dayjs(expiresAt)
+          .locale(i18n.language)
+          .format('D\u00A0MMM\u00A0YYYY'),
       })
     : t('common.premium');
   return (
