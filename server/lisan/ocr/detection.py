@@ -23,6 +23,8 @@ MIN_SIDE_LENGTH = 6
 def detect_lines(pixels: MatLike) -> list[Rectangle]:
     """Return the area of each line. Its reading direction is not known yet."""
     size = np.array(pixels.shape[1::-1])
+    if size.min() < MIN_SIDE_LENGTH:
+        return []
     scale = min(MAX_SCALE, math.sqrt(INPUT_PIXEL_COUNT / size.prod()))
     input_size = np.maximum(1, np.round(size * scale / INPUT_SIDE_MULTIPLE)).astype(int) * INPUT_SIDE_MULTIPLE
     quadrilaterals = cast("TextDetOutput", load_detector()(resize_pixels(pixels, *input_size))).boxes

@@ -3,6 +3,7 @@
 import math
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import product
 
 from lisan.ocr.geometry import Rectangle, enclose_rectangles, normalize_angle
 from lisan.ocr.lines import Line
@@ -23,13 +24,10 @@ def group_into_blocks(lines: Sequence[Line], page_angle: float) -> list[list[Lin
     """Return the blocks in reading order. A price is its own block, directly after the item on its row."""
     lines = _straighten_short_lines(lines)
     items = [line for line in lines if not line.is_price]
-    prices_by_item: dict[Line, list[Line]] = {}
-    rows = []
-    for price in (line for line in lines if line.is_price):
-        if item := _find_priced_item(price, items):
-            prices_by_item.setdefault(item, []).append(price)
-        else:
-            rows.append([[price]])
+    all_prices = [line for line in lines if line.is_price]
+    prices_by_item = _assign_prices(all_prices, items)
+    assigned_prices = {price for prices in prices_by_item.values() for price in prices}
+    rows = [[[price]] for price in all_prices if price not in assigned_prices]
 
     for stack in _create_stacks(items, set(prices_by_item), page_angle):
         for paragraph in split_into_paragraphs(stack):
@@ -62,17 +60,24 @@ def _straighten_short_lines(lines: Sequence[Line]) -> list[Line]:
     return [Line(line.text, straighten(line.rectangle)) for line in lines]
 
 
-def _find_priced_item(price: Line, items: Sequence[Line]) -> Line | None:
-    """Return the nearest item to the left of `price` on the same row."""
+def _assign_prices(prices: Sequence[Line], items: Sequence[Line]) -> dict[Line, list[Line]]:
+    """Give each price to the nearest item on its left. An item takes at most one price from each column."""
     distances = {}
-    for item in items:
+    for item, price in product(items, prices):
         x, y = item.rectangle.get_offset(price.rectangle)
-        if x > item.rectangle.width / 2 and abs(y) < MAX_ROW_OFFSET * max(
-            item.rectangle.height, price.rectangle.height
-        ):
+        row_height = max(item.rectangle.height, price.rectangle.height)
+        if x > item.rectangle.width / 2 and abs(y) < MAX_ROW_OFFSET * row_height:
             # Left edges are compared, so that a long item on an adjacent row is not nearer than a short one.
-            distances[item] = x + item.rectangle.width / 2 + ROW_OFFSET_WEIGHT * abs(y)
-    return min(distances, key=distances.__getitem__, default=None)
+            distances[item, price] = x + item.rectangle.width / 2 + ROW_OFFSET_WEIGHT * abs(y)
+
+    prices_by_item: dict[Line, list[Line]] = {}
+    unassigned_prices = set(prices)
+    for item, price in sorted(distances, key=distances.__getitem__):
+        offsets = (price.rectangle.get_offset(other.rectangle) for other in prices_by_item.get(item, []))
+        if price in unassigned_prices and all(abs(x) > price.rectangle.width / 2 for x, _ in offsets):
+            prices_by_item.setdefault(item, []).append(price)
+            unassigned_prices.remove(price)
+    return prices_by_item
 
 
 def _create_stacks(lines: Sequence[Line], priced_lines: set[Line], page_angle: float) -> list[list[Line]]:

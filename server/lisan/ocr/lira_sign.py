@@ -12,6 +12,8 @@ from lisan.ocr.glyphs import Glyph, join_glyphs
 from lisan.ocr.models import get_class_indexes
 
 LOOKALIKES = "も毛七屯₤"
+# In Chinese or Japanese text, the lookalikes are what they seem.
+CJK_TEXT = regex.compile(r"[\p{Han}\p{Hiragana}\p{Katakana}]{2}")
 # The lookalikes' minimum probability in each context. Tabs enclose the character that the sign would replace.
 MIN_EVIDENCE_BY_CONTEXT = {
     regex.compile(r"\d ?\t\D?\t(?![\w\p{Sc}])|(?<![\w\p{Sc}])\t\D?\t ?\d"): 3e-4,
@@ -21,6 +23,8 @@ MIN_EVIDENCE_BY_CONTEXT = {
 
 
 def restore_lira_signs(glyphs: list[Glyph], probabilities: NDArray[np.float32]) -> list[Glyph]:
+    if CJK_TEXT.search(join_glyphs(glyphs)):
+        return glyphs
     evidence = probabilities[:, get_class_indexes(LOOKALIKES)].sum(axis=1)
     for index in np.argsort(-evidence).tolist():
         patterns = [pattern for pattern, minimum in MIN_EVIDENCE_BY_CONTEXT.items() if evidence[index] >= minimum]

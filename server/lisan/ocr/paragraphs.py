@@ -14,9 +14,8 @@ UNSPACED_LETTER = r"[\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}ー、。，]"
 SENTENCE_END = regex.compile(r"[.!?:。！？؟।]['\"”’)]?$")
 HYPHENATED_END = regex.compile(r"\p{L}-$")
 LIST_MARKER = regex.compile(r"[-–•·*]|\d{1,2}[.)-] ")
-CONNECTIVE_END = regex.compile(
-    r"(?:[,&、，،]|\b(?:ve|veya|ile|için|İÇİN|and|or|of|the|to|for|with|not|^no|please|lütfen))$", regex.I
-)
+CONNECTIVES = "ve|veya|ile|için|lütfen|and|or|of|the|to|for|with|not|^no|please"
+CONNECTIVE_END = regex.compile(rf"(?:[,&、，،]|\b(?:{CONNECTIVES}))$", regex.IGNORECASE)
 # Turkish sentences end with the predicate: YASAKTIR, BASMAYINIZ, GİRİLMEZ, YAPILIR, ARANIYOR, EDERİZ.
 TURKISH_PREDICATE_END = regex.compile(
     r"(?:\w{3}[dt][ıiuü]r|\w{2}[ıiuü]n[ıiuü]z|\w{2}[lnae]m[ae]z|\w{2}[ıiuü][ln][ıiuü]r|\wyor|\w[ae]r[ıi]z|m[ae]y[ıi]n)$"

@@ -1,16 +1,18 @@
 """Recognition of one image, from its bytes to its text blocks."""
 
+import time
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import closing, contextmanager
 from functools import cache
 
 from cv2.typing import MatLike
 
+from lisan.executor import OverloadedError
 from lisan.ocr.detection import detect_lines
 from lisan.ocr.geometry import Rectangle, crop_rectangle, normalize_angle
 from lisan.ocr.images import decode_image
 from lisan.ocr.layout import enclose_block, group_into_blocks
-from lisan.ocr.lines import create_lines
+from lisan.ocr.lines import Line, create_lines, unify_lira_signs
 from lisan.ocr.mixed_scripts import MixedScriptRecognizer
 from lisan.ocr.orientation import find_page_angle, orient_line
 from lisan.ocr.paddle import PaddleRecognizer
@@ -20,19 +22,14 @@ from lisan.ocr.tesseract import TESSERACT_NAMES, TesseractRecognizer
 from lisan.ocr.words import Word
 from lisan.settings import Settings
 
+# The app stops waiting after this time, so further work on one image would only delay the others.
+MAX_CPU_SECONDS = 30
+
 
 def recognize_image(content: bytes, languages: Sequence[str], settings: Settings) -> OcrResponse:
     image = decode_image(content)
-    areas = detect_lines(image.pixels)
     with _open_recognizer(languages, settings) as read_crop:
-        read_words = cache(lambda rectangle: read_crop(crop_rectangle(image.pixels, rectangle)))
-        page_angle = find_page_angle(areas, read_words)
-        rectangles = [orient_line(area, page_angle, read_words) for area in areas]
-        lines = [line for rectangle in rectangles for line in create_lines(rectangle, read_words(rectangle))]
-    # Wheels and poles resemble digits. A lone digit is credible only beside other text.
-    if all(len(line.text) == 1 and line.text.isdigit() for line in lines):
-        lines = []
-
+        lines, page_angle = _read_lines(image.pixels, read_crop)
     blocks = [
         TextBlock(
             text=join_lines(block), box=_create_box(enclose_block(block), image.downscale_factor), line_count=len(block)
@@ -40,6 +37,25 @@ def recognize_image(content: bytes, languages: Sequence[str], settings: Settings
         for block in group_into_blocks(lines, page_angle)
     ]
     return OcrResponse(width=image.width, height=image.height, blocks=blocks)
+
+
+def _read_lines(pixels: MatLike, read_crop: Callable[[MatLike], list[Word]]) -> tuple[list[Line], float]:
+    """Return the lines of text and the angle of the page."""
+    deadline = time.thread_time() + MAX_CPU_SECONDS
+
+    @cache
+    def read_words(rectangle: Rectangle) -> list[Word]:
+        if time.thread_time() > deadline:
+            raise OverloadedError(f"the text in image takes more than {MAX_CPU_SECONDS} seconds to recognize")
+        return read_crop(crop_rectangle(pixels, rectangle))
+
+    areas = detect_lines(pixels)
+    page_angle = find_page_angle(areas, read_words)
+    rectangles = [orient_line(area, page_angle, read_words) for area in areas]
+    lines = [line for rectangle in rectangles for line in create_lines(rectangle, read_words(rectangle))]
+    # Wheels and poles resemble digits. A single digit is credible only beside other text.
+    has_text = any(len(line.text) > 1 or not line.text.isdigit() for line in lines)
+    return unify_lira_signs(lines) if has_text else [], page_angle
 
 
 @contextmanager

@@ -8,6 +8,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, FastAPI, File, Form, Request, UploadFile
 from starlette.formparsers import MultiPartParser
 
+from lisan.cancellation import cancel_on_disconnect
 from lisan.languages import parse_language_code
 from lisan.ocr.schemas import OcrResponse
 from lisan.ocr.service import OcrService
@@ -35,10 +36,11 @@ OcrServiceDep = Annotated[OcrService, Depends(get_ocr_service)]
 
 @router.post("/ocr")
 async def recognize_text(
+    request: Request,
     service: OcrServiceDep,
     image: Annotated[UploadFile, File(description="A JPEG, PNG, WebP or HEIC image of at most 10 MB.")],
     languages: Annotated[str, Form(description="The image's possible languages, comma-separated.")] = "tr,en",
 ) -> OcrResponse:
     """Find and read the text in an image. The image is not stored."""
     codes = {parse_language_code(value, "an item of languages") for value in languages.split(",") if value.strip()}
-    return await service.recognize_text(await image.read(), sorted(codes))
+    return await cancel_on_disconnect(request, service.recognize_text(await image.read(), sorted(codes)))

@@ -12,9 +12,10 @@ from lisan.ocr.frames import Frame
 from lisan.ocr.language_model import LanguageModel
 
 BEAM_WIDTH = 8
+MAX_SCORE_GAP = 6
 LANGUAGE_MODEL_WEIGHT = 0.7
 MIXED_CASE = regex.compile(r"\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}")
-MIXED_CASE_PENALTY = 5
+MIXED_CASE_PENALTY = 7
 LANGUAGE_SWITCH_PENALTY = 2.5
 
 
@@ -67,7 +68,8 @@ def _search_spelling(frames: Sequence[Frame], model: LanguageModel) -> Spelling:
         scores = {
             beam: _combine_scores(beam[0], value, scorer.score_prefix(beam[0])) for beam, value in extensions.items()
         }
-        beams = {beam: extensions[beam] for beam in heapq.nlargest(BEAM_WIDTH, scores, key=scores.__getitem__)}
+        best_beams = heapq.nlargest(BEAM_WIDTH, scores, key=scores.__getitem__)
+        beams = {beam: extensions[beam] for beam in best_beams if scores[beam] > scores[best_beams[0]] - MAX_SCORE_GAP}
 
     probabilities: dict[str, float] = defaultdict(float)
     for (text, _), probability in beams.items():

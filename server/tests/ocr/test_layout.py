@@ -2,7 +2,7 @@ import pytest
 
 from lisan.ocr.geometry import Rectangle
 from lisan.ocr.layout import group_into_blocks
-from lisan.ocr.lines import Line
+from lisan.ocr.lines import Line, unify_lira_signs
 from lisan.ocr.paragraphs import join_lines
 
 
@@ -56,6 +56,16 @@ def test_each_price_follows_the_dish_on_its_row():
     lines = create_column("çay", "türk kahvesi") + create_column("30 ₺", "80 TL", left=600, top=8)
 
     assert get_block_texts(lines) == ["çay", "30 ₺", "türk kahvesi", "80 TL"]
+
+
+def test_a_dish_takes_one_price_from_a_misaligned_column():
+    prices = create_column("200", left=300, top=28) + create_column("250", left=300, top=68)
+
+    assert get_block_texts(create_column("Pide", "Mantı") + prices) == ["Pide", "200", "Mantı", "250"]
+
+
+def test_t_after_a_number_is_lira_beside_other_lira_prices():
+    assert get_block_texts(unify_lira_signs(create_column("20 ₺", "18t"))) == ["20 ₺", "18 ₺"]
 
 
 def test_menu_columns_are_read_one_after_the_other_below_their_heading():

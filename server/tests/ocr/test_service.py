@@ -1,6 +1,9 @@
 import asyncio
 from contextlib import closing
 
+import pytest
+
+from lisan.executor import OverloadedError
 from lisan.ocr.service import OcrService
 from lisan.ocr.tesseract import list_missing_languages
 from tests.ocr.generated_images import draw_page, encode_image
@@ -17,6 +20,13 @@ def test_service_refuses_the_seventh_pending_image(settings):
         results = asyncio.run(submit_images(service))
 
     assert [type(result).__name__ for result in results] == ["OcrResponse"] * 6 + ["OverloadedError"]
+
+
+def test_recognition_stops_at_its_time_limit(read_blocks, monkeypatch):
+    monkeypatch.setattr("lisan.ocr.pipeline.MAX_CPU_SECONDS", 0)
+
+    with pytest.raises(OverloadedError):
+        read_blocks(draw_page("Giriş"))
 
 
 def test_missing_languages_are_those_whose_data_file_is_absent(settings, tmp_path):
