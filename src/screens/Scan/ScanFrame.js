@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Screen, useBottomPadding } from '../../components/common';
+import { useStyles } from '../../hooks/useStyles';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+
+/** A screen without margins, under a `TopBar`. */
+export function ScanFrame({ languageControl, children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Screen
+      isScrollable={false}
+      header={<TopBar languageControl={languageControl} />}
+      contentStyle={styles.content}
+    >
+      {children}
+    </Screen>
+  );
+}
+
+export function TopBar({ languageControl, action }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.topBar}>
+      <IconButton
+        icon={X}
+        color="text"
+        size={24}
+        label={t('common.close')}
+        onPress={() => navigation.goBack()}
+      />
+      {languageControl}
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+/** The panel under a photo. Its rounded corners overlap the photo by `SHEET_OVERLAP`. */
+export function Sheet({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.sheet, { paddingBottom: useBottomPadding() }]}>
+      {children}
+    </View>
+  );
+}
+
+export const SHEET_OVERLAP = radii.card;
+
+const createStyles = colors =>
+  StyleSheet.create({
+    content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+    topBar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+      padding: spacing.xs,
+      paddingBottom: spacing.sm,
+    },
+    action: { width: MIN_TOUCH_SIZE },
+    sheet: {
+      gap: spacing.md,
+      marginTop: -SHEET_OVERLAP,
+      padding: spacing.lg,
+      backgroundColor: colors.surface,
+      borderTopLeftRadius: radii.card,
+      borderTopRightRadius: radii.card,
+    },
+  });
