@@ -56,7 +56,9 @@ class PaddleRecognizer:
         # A word owns the blank frames around it, where the best path may have omitted a narrow letter.
         first_frames = [0, *(glyph.end for glyph in glyphs)]
         last_frames = [*(glyph.start for glyph in glyphs), len(frames)]
-        spellings = choose_spellings([frames[first_frames[start] : last_frames[end]] for start, end in spans])
+        spellings = choose_spellings(
+            [frames[first_frames[start] : last_frames[end]] for start, end in spans], self._models
+        )
         corrected_glyphs = list(glyphs)
         for (start, end), spelling in reversed(list(zip(spans, spellings, strict=True))):
             confidence = fmean(glyph.confidence for glyph in glyphs[start:end])
