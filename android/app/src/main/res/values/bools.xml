@@ -1,0 +1,3 @@
+<resources>
+    <bool name="lisan_is_light_theme">true</bool>
+</resources>
