@@ -49,7 +49,7 @@ def translate_with_model(
 
 def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
     placeholders = Placeholders()
-    masked = placeholders.mask_tokens(sentence)
+    masked = placeholders.mask_tokens(sentence, source)
     if source == TURKISH:
         masked = mask_dish_names(recase_sentence(restore_diacritics(masked), source), placeholders)
     else:

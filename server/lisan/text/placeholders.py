@@ -4,7 +4,7 @@ from collections import Counter
 
 import regex
 
-from lisan.languages import TURKISH
+from lisan.languages import ENGLISH, TURKISH
 from lisan.text.rules import RULES, compile_pattern, get_pattern
 
 # A suffix would break a link, so it moves to this Turkish word for "address".
@@ -24,7 +24,7 @@ class Placeholders:
         self._values[placeholder] = value
         return placeholder
 
-    def mask_tokens(self, sentence: str) -> str:
+    def mask_tokens(self, sentence: str, language: str) -> str:
         """Replace the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`."""
 
         def mask_token(token: regex.Match[str]) -> str:
@@ -34,7 +34,9 @@ class Placeholders:
             )
             return left_space + self.add_value(token[0]) + right_space
 
-        masked = get_pattern("protectedToken").sub(mask_token, sentence)
+        # The English and Turkish models drop words in other scripts.
+        pattern_name = "protectedTokenOrForeignText" if language in (ENGLISH, TURKISH) else "protectedToken"
+        masked = get_pattern(pattern_name).sub(mask_token, sentence)
         self._tokens = {key: value for key, value in self._values.items() if get_pattern("readableToken").match(value)}
         return masked
 

@@ -1,4 +1,5 @@
 import json
+import re
 import unicodedata
 
 import pytest
@@ -28,7 +29,8 @@ def translate_text(text, direction, translate_sentences=copy_sentences):
 def test_model_receives_only_short_printable_sentences(text, direction):
     def check_sentences(sentences, source, target):
         for sentence in sentences:
-            assert 0 < len(sentence) <= 300
+            without_placeholders = re.sub(r" ?Z\d+ ?", "_", sentence)
+            assert 0 < len(without_placeholders) <= 300
             assert {"Cc", "Cs"}.isdisjoint(map(unicodedata.category, sentence))
         return list(sentences)
 

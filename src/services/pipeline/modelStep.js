@@ -39,7 +39,7 @@ export async function translateWithModel(sentences, options) {
 
 function prepareInput(sentence, { source, target, diacritics }) {
   const placeholders = new Placeholders();
-  let masked = placeholders.maskTokens(sentence);
+  let masked = placeholders.maskTokens(sentence, source);
   if (source === TURKISH) {
     masked = diacritics ? restoreDiacritics(masked, diacritics) : masked;
     masked = maskDishNames(recaseSentence(masked, source), placeholders);

@@ -1,6 +1,6 @@
 // Placeholders for the parts of a sentence that a model must not alter. The models copy Z1, Z2, … reliably.
 import { getTextRules } from '../../constants/languageData';
-import { TURKISH } from '../../constants/languages';
+import { ENGLISH, TURKISH } from '../../constants/languages';
 import {
   compilePattern,
   findMatches,
@@ -25,20 +25,18 @@ export class Placeholders {
   }
 
   /** Replaces the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`. */
-  maskTokens(sentence) {
-    const masked = replaceMatches(
-      'protectedToken',
-      sentence,
-      (token, start) => {
-        const neighbors = [start - 1, start + token.length];
-        const [leftSpace, rightSpace] = neighbors.map(index =>
-          getPattern('attachedCharacter').test(sentence.charAt(index))
-            ? ' '
-            : '',
-        );
-        return leftSpace + this.addValue(token) + rightSpace;
-      },
-    );
+  maskTokens(sentence, language) {
+    // The English and Turkish models drop words in other scripts.
+    const patternName = [ENGLISH, TURKISH].includes(language)
+      ? 'protectedTokenOrForeignText'
+      : 'protectedToken';
+    const masked = replaceMatches(patternName, sentence, (token, start) => {
+      const neighbors = [start - 1, start + token.length];
+      const [leftSpace, rightSpace] = neighbors.map(index =>
+        getPattern('attachedCharacter').test(sentence.charAt(index)) ? ' ' : '',
+      );
+      return leftSpace + this.addValue(token) + rightSpace;
+    });
     this.tokens = new Map(
       [...this.values].filter(([, value]) =>
         getPattern('readableToken').test(value),
