@@ -21,6 +21,8 @@ export async function openBrowserStorage(controls) {
     }),
     files: createFakeFiles({
       controls,
+      fetchFile: fetch,
+      computeDigest: bytes => crypto.subtle.digest('SHA-256', bytes),
       contents: new Map(await idb.entries(fileStore)),
       onChange: (path, bytes) =>
         bytes ? idb.set(path, bytes, fileStore) : idb.del(path, fileStore),

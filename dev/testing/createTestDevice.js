@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import initSqlJs from 'sql.js';
 
 import { createI18n } from '../../src/i18n/createI18n';
@@ -16,12 +18,14 @@ import { createResponseError } from '../fakes/network';
  * Creates a simulated phone in memory, past onboarding unless `stores.settings` says otherwise.
  *
  * `routes` maps an API path to `(body, config) => responseBody`, which may throw `createResponseError(code)`.
+ * `fetchFile` answers the file system's downloads.
  * The result lists the `requests` that reached the API and the `events` that left the app.
  */
 export async function createTestDevice({
   controls: controlOverrides,
   stores = {},
   routes = {},
+  fetchFile,
   ...environment
 } = {}) {
   const controls = createControls(controlOverrides);
@@ -50,7 +54,11 @@ export async function createTestDevice({
     apiUrl: 'http://127.0.0.1',
     controls,
     database: createFakeDatabase({ sqlJs: await initSqlJs(), controls }),
-    files: createFakeFiles({ controls }),
+    files: createFakeFiles({
+      controls,
+      fetchFile,
+      computeDigest: bytes => createHash('sha256').update(bytes).digest(),
+    }),
     httpAdapter,
     keyValueStorage: createFakeKeyValueStorage({
       controls,
