@@ -10,7 +10,7 @@ import { createFakeOnnxRuntime } from '../fakes/onnxRuntime';
 const SERVER_DIRECTORY = path.resolve('server');
 const FLORES_DIRECTORY = path.resolve('../shared/eval/flores');
 
-let localDirections;
+let modelDirectories;
 
 /** Runs a Python module of the server with `input` as JSON, and returns its parsed output. */
 export function runServerModule(moduleArguments, input = null) {
@@ -27,22 +27,22 @@ export function runServerModule(moduleArguments, input = null) {
   return JSON.parse(output);
 }
 
-/** Runs a command of server/dev/device_models.py. */
-export function runModelCommand(commandArguments, input) {
-  return runServerModule(['dev.device_models', ...commandArguments], input);
-}
-
-/** Returns the directions, such as `en-tr`, whose models are on this machine. */
-export function listLocalDirections() {
-  localDirections ??= runModelCommand(['list']);
-  return localDirections;
+/** Returns the server's directory for `direction`, such as `en-tr`, or undefined if this machine lacks the model. */
+export function findModelDirectory(direction) {
+  modelDirectories ??= runServerModule(['dev.device_models', 'list']);
+  return modelDirectories[direction];
 }
 
 /** Returns the bytes, by file name, of the files that a pack holds for `direction`. */
 export function readDeviceFiles(direction) {
   const directory = mkdtempSync(path.join(tmpdir(), 'lisan-model-'));
   try {
-    const names = runModelCommand(['export', direction, directory]);
+    const names = runServerModule([
+      'dev.device_models',
+      'export',
+      direction,
+      directory,
+    ]);
     return Object.fromEntries(
       names.map(name => [
         name,
@@ -75,7 +75,7 @@ export function readFloresSentences(language) {
 /** Like `describe`, for tests that need the real models of `directions`. */
 export function describeWithModels(directions, name, defineTests) {
   const missingDirections = directions.filter(
-    direction => !listLocalDirections().includes(direction),
+    direction => !findModelDirectory(direction),
   );
   const languages = new Set(
     missingDirections.map(direction => direction.replace(/^en-|-en$/, '')),

@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import {
   describeWithFlores,
   describeWithModels,
+  findModelDirectory,
   readDeviceFiles,
   readFloresSentences,
-  runModelCommand,
+  runServerModule,
 } from '../../../dev/testing/models';
 import { createTokenizer } from './tokenizer';
 
@@ -49,30 +50,38 @@ for (const direction of DIRECTIONS) {
       tokenizer = createTokenizer(JSON.parse(content).source);
     });
 
-    function tokenizeTexts(texts) {
-      return texts.map(tokenizer.encodeText).map(tokenIds => ({
-        tokenIds,
-        text: tokenizer.decodeTokens(tokenIds),
-      }));
+    /** Returns the texts that SentencePiece encodes or decodes differently. */
+    function findDisagreements(texts) {
+      const vocabularyPath = `${findModelDirectory(direction)}/source.spm`;
+      const expectedResults = runServerModule(
+        ['dev.reference_tokenizer', vocabularyPath],
+        texts,
+      );
+      return texts.filter((text, index) => {
+        const expected = expectedResults[index];
+        const tokenIds = tokenizer.encodeText(text);
+        return (
+          tokenIds.join() !== expected.tokenIds.join() ||
+          tokenizer.decodeTokens(tokenIds) !== expected.text
+        );
+      });
     }
 
     test('agrees with SentencePiece on unusual text', () => {
-      expect(tokenizeTexts(UNUSUAL_TEXTS)).toEqual(
-        runModelCommand(['tokenize', direction], UNUSUAL_TEXTS),
-      );
+      expect(findDisagreements(UNUSUAL_TEXTS)).toEqual([]);
     });
 
     test('treats a lone surrogate as a space', () => {
-      expect(tokenizeTexts(['a\uD83Db'])[0].text).toBe('a b');
+      expect(tokenizer.decodeTokens(tokenizer.encodeText('a\uD83Db'))).toBe(
+        'a b',
+      );
     });
 
     describeWithFlores('on FLORES', () => {
       test('agrees with SentencePiece on every sentence of both languages', () => {
         const sentences = direction.split('-').flatMap(readFloresSentences);
 
-        expect(tokenizeTexts(sentences)).toEqual(
-          runModelCommand(['tokenize', direction], sentences),
-        );
+        expect(findDisagreements(sentences)).toEqual([]);
       });
     });
   });
