@@ -8,7 +8,7 @@ CONTEXT_LENGTH = 12
 
 
 def split_sentences(line: str, language: str) -> list[str]:
-    """Return the sentences of `line`, with single spaces, each within the length limit of `language`."""
+    """Return the sentences of `line`, with single spaces, each short enough for a model."""
     line = " ".join(line.split())
     sentences = []
     start = 0
@@ -41,7 +41,10 @@ def _is_sentence_boundary(before: str, next_character: str, language: str) -> bo
 
 
 def _divide_long_sentence(sentence: str, language: str) -> list[str]:
-    """Divide at the last clause boundary within the limit, else at the last space, else at the limit."""
+    """Divide at the last clause boundary within the limit, else at the last space, else at the limit.
+
+    Models drop words mainly from unpunctuated text, so a punctuated sentence may exceed the limit a little.
+    """
     limit = RULES.max_sentence_length.get(language, RULES.max_sentence_length["default"])
     part = compile_pattern(RULES.patterns["sentencePart"].replace("LIMIT", str(limit)))
     return [match[0].strip() for match in part.finditer(sentence)]

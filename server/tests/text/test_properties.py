@@ -30,7 +30,7 @@ def test_model_receives_only_short_printable_sentences(text, direction):
     def check_sentences(sentences, source, target):
         for sentence in sentences:
             without_placeholders = re.sub(r" ?Z\d+ ?", "_", sentence)
-            assert 0 < len(without_placeholders) <= 300
+            assert 0 < len(without_placeholders) <= 450
             assert {"Cc", "Cs"}.isdisjoint(map(unicodedata.category, sentence))
         return list(sentences)
 

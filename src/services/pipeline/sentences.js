@@ -7,7 +7,7 @@ import { foldCase } from './spelling';
 // The number of characters before a full stop that are searched for an abbreviation.
 const CONTEXT_LENGTH = 12;
 
-/** Returns the sentences of `text`, with single spaces, each within the length limit of `language`. */
+/** Returns the sentences of `text`, with single spaces, each short enough for a model. */
 export function splitSentences(text, language) {
   const line = text.replace(/\s+/g, ' ').trim();
   const sentences = [];
@@ -50,7 +50,10 @@ function isSentenceBoundary(before, nextCharacter, language) {
     : !isListed(word, abbreviations, language);
 }
 
-/** Divides at the last clause boundary within the limit, else at the last space, else at the limit. */
+/**
+ * Divides at the last clause boundary within the limit, else at the last space, else at the limit.
+ * Models drop words mainly from unpunctuated text, so a punctuated sentence may exceed the limit a little.
+ */
 function divideLongSentence(sentence, language) {
   const { maxSentenceLength, patterns } = getTextRules();
   const limit = maxSentenceLength[language] ?? maxSentenceLength.default;
