@@ -9,6 +9,7 @@ from dev.fake_rate_feed import create_dev_resources
 from dev.settings import DevSettings
 from lisan.cli import cli
 from lisan.database import migrate_database
+from lisan.ocr.tesseract import list_missing_languages
 from lisan.resources import Resources
 
 
@@ -31,6 +32,14 @@ def check_redis(resources: Resources) -> None:
         resources.redis.ping()
     except RedisError as error:
         raise click.ClickException(f"Redis does not answer. Start it, or set REDIS_URL.\n{error}") from None
+
+
+@cli.command("check-tesseract")
+@click.pass_obj
+def check_tesseract(resources: Resources) -> None:
+    """Exit with status 1 if Tesseract lacks the data of a language that needs it."""
+    if missing_languages := list_missing_languages(resources.settings):
+        raise click.ClickException(f"Tesseract has no data for: {', '.join(missing_languages)}")
 
 
 cli(obj=create_dev_resources(DevSettings()))
