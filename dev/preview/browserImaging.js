@@ -29,9 +29,8 @@ export function createBrowserImaging(environment) {
 function CameraScene({ controls }) {
   const { url } = SAMPLE_PHOTOS[useStore(controls, state => state.cameraScene)];
   return (
-    <div className="camera-scene">
-      <img className="surroundings" src={url} alt="" />
-      <img className="subject" src={url} alt="" />
+    <div className="camera-scene" style={{ '--photo': `url(${url})` }}>
+      <img src={url} alt="" />
     </div>
   );
 }

@@ -1,22 +1,22 @@
-.camera-scene,
-.camera-scene img {
+.camera-scene {
   position: absolute;
   inset: 0;
-  width: 100%;
-  margin: auto;
+  display: flex;
+  flex-direction: column;
   overflow: hidden;
   pointer-events: none;
 }
-/* A sample is shorter than the screen, so a blurred copy continues it above and below. */
-.camera-scene .surroundings {
-  height: 100%;
-  filter: blur(12px);
-  transform: scale(1.1, 1.05);
-  object-fit: fill;
-  opacity: 0.55;
+/* A sample is shorter than the screen, so a mirror image of its top edge continues it. */
+.camera-scene::before,
+.camera-scene::after {
+  content: '';
+  flex: 1;
+  margin: -1px 0;
+  background: var(--photo) top / 100% 1400%;
+  transform: scaleY(-1);
 }
-.camera-scene .subject {
-  mask-image: linear-gradient(transparent, black 6%, black 94%, transparent);
+.camera-scene::after {
+  flex: 0 1 161px;
 }
 .photo-picker {
   width: 100%;

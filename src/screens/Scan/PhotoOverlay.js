@@ -1,22 +1,18 @@
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { IconButton } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
-import { useStyles } from '../../hooks/useStyles';
 import { getImageBounds } from '../../services/scan/geometry';
-import { spacing } from '../../theme/tokens';
 import { OverlayBlock } from './OverlayBlock';
+import { PhotoBackdrop } from './PhotoBackdrop';
 import { OVERSAMPLING, useZoom } from './useZoom';
 
 /** The zoomable photo with a touch target on each block. `labels` holds the translations to draw, by block index. */
 export function PhotoOverlay(props) {
-  const styles = useStyles(createStyles);
+  const { files } = useServices();
+  const source = { uri: files.getFileUri(props.image.path) };
   const [viewport, setViewport] = useState(null);
   return (
     <View
@@ -26,23 +22,26 @@ export function PhotoOverlay(props) {
       }
       style={styles.viewport}
     >
-      {viewport && <ZoomablePhoto viewport={viewport} {...props} />}
+      <PhotoBackdrop source={source} />
+      {viewport && (
+        <ZoomablePhoto viewport={viewport} source={source} {...props} />
+      )}
     </View>
   );
 }
 
 function ZoomablePhoto({
   viewport,
+  source,
   image,
   rows,
   labels,
   language,
   selectedIndex,
   onSelect,
+  isZoomedIn,
+  onZoomChange,
 }) {
-  const { t } = useTranslation();
-  const { files } = useServices();
-  const styles = useStyles(createStyles);
   const scale = viewport.width / image.width;
   const layoutScale = scale * OVERSAMPLING;
   const size = {
@@ -51,7 +50,9 @@ function ZoomablePhoto({
   };
   const focusedRows = selectedIndex === null ? rows : [rows[selectedIndex]];
   const focusBounds = focusedRows.map(row => getImageBounds(row.box));
-  const { gesture, contentStyle, isZoomedIn, toggleZoom } = useZoom({
+  const { gesture, contentStyle } = useZoom({
+    isZoomedIn,
+    onZoomChange,
     width: viewport.width,
     height: viewport.height,
     contentHeight: image.height * scale,
@@ -60,53 +61,31 @@ function ZoomablePhoto({
   });
 
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.viewport}>
-          <Animated.View style={[styles.content, size, contentStyle]}>
-            <Image
-              source={{ uri: files.getFileUri(image.path) }}
-              fadeDuration={0}
-              style={size}
-            />
-            {rows.flatMap((row, rowIndex) =>
-              [row, ...row.amountBlocks].map(block => (
-                <OverlayBlock
-                  key={block.index}
-                  block={block}
-                  label={labels[block.index]}
-                  language={language}
-                  scale={layoutScale}
-                  rowIndex={rowIndex}
-                  isSelected={rowIndex === selectedIndex}
-                  onSelect={onSelect}
-                />
-              )),
-            )}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      {selectedIndex === null && (
-        <IconButton
-          icon={isZoomedIn ? ZoomOut : ZoomIn}
-          color="text"
-          label={t(isZoomedIn ? 'scan.zoomOut' : 'scan.zoomIn')}
-          onPress={toggleZoom}
-          style={styles.zoomButton}
-        />
-      )}
-    </>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View style={[styles.content, size, contentStyle]}>
+          <Image source={source} fadeDuration={0} style={size} />
+          {rows.flatMap((row, rowIndex) =>
+            [row, ...row.amountBlocks].map(block => (
+              <OverlayBlock
+                key={block.index}
+                block={block}
+                label={labels[block.index]}
+                language={language}
+                scale={layoutScale}
+                rowIndex={rowIndex}
+                isSelected={rowIndex === selectedIndex}
+                onSelect={onSelect}
+              />
+            )),
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
-const createStyles = colors =>
-  StyleSheet.create({
-    viewport: { flex: 1, overflow: 'hidden' },
-    content: { position: 'absolute' },
-    zoomButton: {
-      position: 'absolute',
-      top: spacing.sm,
-      right: spacing.sm,
-      backgroundColor: colors.backdrop,
-    },
-  });
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  content: { position: 'absolute' },
+});

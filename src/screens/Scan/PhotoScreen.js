@@ -1,5 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,7 +21,6 @@ import { useScan } from './useScan';
 export function PhotoScreen() {
   const { t } = useTranslation();
   const session = useScan();
-  const { isValid } = useLanguagePair();
   const paddingBottom = useBottomPadding();
   const pickerButton = {
     icon: ImageIcon,
@@ -54,22 +54,46 @@ export function PhotoScreen() {
             onRestart={session.scanFromGallery}
           />
         ) : (
-          <>
-            <ScanNotice session={session} />
-            <EmptyState
-              icon={Images}
-              title={t('scan.intro.title')}
-              message={t('scan.intro.message')}
-            >
-              <Button
-                label={t('scan.choosePhoto')}
-                disabled={!isValid}
-                {...pickerButton}
-              />
-            </EmptyState>
-          </>
+          <Introduction session={session} pickerButton={pickerButton} />
         )}
       </Screen>
     </ScanOutcome>
+  );
+}
+
+function Introduction({ session, pickerButton }) {
+  const { t } = useTranslation();
+  const { isValid } = useLanguagePair();
+  if (session.isQuotaReached) {
+    return (
+      <EmptyState
+        icon={Images}
+        tone="warning"
+        title={t('scan.quotaReached.title')}
+        message={t('scan.quotaReached.message')}
+      >
+        <Button
+          icon={Sparkles}
+          label={t('common.upgrade')}
+          onPress={session.openPaywall}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <ScanNotice session={session} />
+      <EmptyState
+        icon={Images}
+        title={t('scan.intro.title')}
+        message={t('scan.intro.message')}
+      >
+        <Button
+          label={t('scan.choosePhoto')}
+          disabled={!isValid}
+          {...pickerButton}
+        />
+      </EmptyState>
+    </>
   );
 }

@@ -46,6 +46,19 @@ describe('choosing a photo', () => {
     expect(events).toContainEqual({ type: 'openSettings' });
   });
 
+  it('leads to the paywall when the quota is exhausted', async () => {
+    await renderApp({
+      stores: { usage: { date: '2027-01-15', imageScansUsed: 3 } },
+    });
+    await pressControl('Photo');
+
+    await pressControl('Upgrade');
+
+    expect(
+      await screen.findByRole('button', { name: /^Restore/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('explains a damaged file', async () => {
     await choosePhoto({ choosePhoto: () => Uint8Array.of(0) });
 

@@ -7,13 +7,15 @@ import { IconButton, Screen, useBottomPadding } from '../../components/common';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 
+export const SHEET_OVERLAP = radii.card;
+
 /** A screen without margins, under a `TopBar`. */
-export function ScanFrame({ languageControl, children }) {
+export function ScanFrame({ children, ...topBarProps }) {
   const styles = useStyles(createStyles);
   return (
     <Screen
       isScrollable={false}
-      header={<TopBar languageControl={languageControl} />}
+      header={<TopBar {...topBarProps} />}
       contentStyle={styles.content}
     >
       {children}
@@ -50,8 +52,6 @@ export function Sheet({ children }) {
   );
 }
 
-export const SHEET_OVERLAP = radii.card;
-
 const createStyles = colors =>
   StyleSheet.create({
     content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
@@ -71,5 +71,6 @@ const createStyles = colors =>
       backgroundColor: colors.surface,
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
+      boxShadow: `0 -1px 0 ${colors.border}, 0 -4px 16px ${colors.backdrop}`,
     },
   });

@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../theme/tokens';
 import { DirectionPill } from './LanguagePills';
+import { PhotoBackdrop } from './PhotoBackdrop';
 import { ScanFrame, Sheet } from './ScanFrame';
 
 const SWEEP_DURATION_MS = 1600;
@@ -24,6 +25,7 @@ export function ScanProgress({ request, isPreparing, onCancel }) {
   const { files } = useServices();
   const styles = useStyles(createStyles);
   const { image, source, target } = request;
+  const imageSource = { uri: files.getFileUri(image.path) };
   useAnnouncement(t('scan.working.title'));
 
   return (
@@ -32,12 +34,10 @@ export function ScanProgress({ request, isPreparing, onCancel }) {
         <DirectionPill source={source} target={target} disabled />
       }
     >
-      <View style={styles.fill}>
-        <Image
-          source={{ uri: files.getFileUri(image.path) }}
-          resizeMode="contain"
-          style={styles.photo}
-        />
+      <View style={styles.photoArea}>
+        <PhotoBackdrop source={imageSource} />
+        <Image source={imageSource} resizeMode="contain" style={styles.fill} />
+        <View style={styles.scrim} />
         <ScanLine />
       </View>
       <Sheet>
@@ -83,7 +83,13 @@ function ScanLine() {
 const createStyles = colors =>
   StyleSheet.create({
     fill: { flex: 1 },
-    photo: { flex: 1, opacity: 0.6 },
+    photoArea: { flex: 1, overflow: 'hidden' },
+    scrim: {
+      position: 'absolute',
+      inset: 0,
+      backgroundColor: colors.backdrop,
+      opacity: 0.5,
+    },
     line: {
       position: 'absolute',
       width: '100%',

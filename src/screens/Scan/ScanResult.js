@@ -1,9 +1,17 @@
 import Copy from 'lucide-react-native/icons/copy';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Banner, Button, Chip, Text } from '../../components/common';
+import {
+  Banner,
+  Button,
+  Chip,
+  IconButton,
+  Text,
+} from '../../components/common';
 import { PreparingBanner } from '../../components/PreparingBanner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -39,6 +47,7 @@ export function ScanResult({ initialScan, restartButton }) {
   );
   const [view, setView] = useState('translation');
   const [selectedIndex, setSelectedIndex] = useState(null);
+  const [isZoomedIn, setIsZoomedIn] = useState(false);
   const selection = { rows, selectedIndex, onSelect: setSelectedIndex };
   const isPhotoVisible = view !== 'list';
   const hasDetails = isPhotoVisible && selectedIndex !== null;
@@ -53,6 +62,11 @@ export function ScanResult({ initialScan, restartButton }) {
 
   return (
     <ScanFrame
+      action={
+        isPhotoVisible && (
+          <ZoomButton isZoomedIn={isZoomedIn} onChange={setIsZoomedIn} />
+        )
+      }
       languageControl={
         <DirectionPill
           {...direction}
@@ -66,6 +80,8 @@ export function ScanResult({ initialScan, restartButton }) {
           image={scan.image}
           labels={view === 'translation' ? labels : []}
           language={direction.target}
+          isZoomedIn={isZoomedIn}
+          onZoomChange={setIsZoomedIn}
           {...selection}
         />
       ) : (
@@ -98,8 +114,22 @@ export function ScanResult({ initialScan, restartButton }) {
   );
 }
 
+function ZoomButton({ isZoomedIn, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={isZoomedIn ? ZoomOut : ZoomIn}
+      color="text"
+      size={22}
+      label={t(isZoomedIn ? 'scan.zoomOut' : 'scan.zoomIn')}
+      onPress={() => onChange(!isZoomedIn)}
+    />
+  );
+}
+
 function ViewSelector({ view, onChange }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" style={styles.row}>
       {VIEWS.map(name => (
@@ -108,7 +138,7 @@ function ViewSelector({ view, onChange }) {
           label={t(`scan.views.${name}`)}
           isSelected={name === view}
           onPress={() => onChange(name)}
-          style={styles.chip}
+          style={isNarrow ? styles.fittedControl : styles.equalControl}
         />
       ))}
     </View>
@@ -148,12 +178,13 @@ function Actions({ blocks, restartButton }) {
   const { t } = useTranslation();
   const { copyText } = useTextActions();
   const isNarrow = useIsNarrow();
+  const style = [styles.fittedControl, styles.button];
   return (
     <View style={styles.row}>
       <Button
         variant="secondary"
         isCompact={isNarrow}
-        style={styles.button}
+        style={style}
         {...restartButton}
       />
       <Button
@@ -161,7 +192,7 @@ function Actions({ blocks, restartButton }) {
         label={t('scan.copyAll')}
         isCompact={isNarrow}
         onPress={() => copyText(joinBlockTexts(blocks, 'translatedText'))}
-        style={styles.button}
+        style={style}
       />
     </View>
   );
@@ -169,6 +200,7 @@ function Actions({ blocks, restartButton }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.sm },
-  button: { flexGrow: 1, minWidth: '42%', paddingHorizontal: spacing.sm },
+  equalControl: { flex: 1 },
+  fittedControl: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  button: { minWidth: '42%' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -29,6 +29,7 @@ const TIMING = { duration: durations.medium };
 /**
  * Pans and zooms content that is `width` by `contentHeight` in a viewport of `width` by `height`.
  * The content between `focusTop` and `focusBottom` is moved into view whenever they or the sizes change.
+ * A change of `isZoomedIn` zooms about the centre, and a pinch reports its outcome to `onZoomChange`.
  */
 export function useZoom({
   width,
@@ -36,6 +37,8 @@ export function useZoom({
   contentHeight,
   focusTop,
   focusBottom,
+  isZoomedIn,
+  onZoomChange,
 }) {
   const sizes = useMemo(
     () => ({ width, height, contentHeight }),
@@ -44,7 +47,6 @@ export function useZoom({
   const transform = useSharedValue(
     revealRange({ x: 0, y: 0, zoom: 1 }, [focusTop, focusBottom], sizes),
   );
-  const [isZoomedIn, setIsZoomedIn] = useState(false);
   const minZoom = Math.min(1, height / contentHeight);
 
   useEffect(() => {
@@ -56,6 +58,20 @@ export function useZoom({
     );
   }, [transform, focusTop, focusBottom, sizes]);
 
+  useEffect(() => {
+    const wasZoomedIn = transform.get().zoom > 1;
+    if (isZoomedIn !== wasZoomedIn) {
+      const target = {
+        zoom: isZoomedIn ? BUTTON_ZOOM : 1,
+        x: sizes.width / 2,
+        y: sizes.height / 2,
+      };
+      transform.set(
+        withTiming(zoomAroundPoint(transform.get(), target, sizes), TIMING),
+      );
+    }
+  }, [transform, isZoomedIn, sizes]);
+
   const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
@@ -66,7 +82,7 @@ export function useZoom({
     },
     onDeactivate: () => {
       'worklet';
-      scheduleOnRN(setIsZoomedIn, transform.get().zoom > 1);
+      scheduleOnRN(onZoomChange, transform.get().zoom > 1);
     },
   });
   const panGesture = usePanGesture({
@@ -93,22 +109,8 @@ export function useZoom({
     };
   });
 
-  function toggleZoom() {
-    const target = {
-      zoom: isZoomedIn ? 1 : BUTTON_ZOOM,
-      x: width / 2,
-      y: height / 2,
-    };
-    transform.set(
-      withTiming(zoomAroundPoint(transform.get(), target, sizes), TIMING),
-    );
-    setIsZoomedIn(!isZoomedIn);
-  }
-
   return {
     gesture: useSimultaneousGestures(pinchGesture, panGesture),
     contentStyle,
-    isZoomedIn,
-    toggleZoom,
   };
 }

@@ -1,6 +1,6 @@
 // The line height, the padding and the character widths are multiples of the font size.
 export const LINE_HEIGHT = 1.2;
-export const HORIZONTAL_PADDING = 0.25;
+export const HORIZONTAL_PADDING = 0.3;
 
 // Upper estimates for the semi-bold system fonts. The first matching pattern applies.
 const CHARACTER_WIDTHS = [
@@ -10,8 +10,10 @@ const CHARACTER_WIDTHS = [
   [/[a-z]/, 0.6],
   [/\p{Mn}/u, 0],
   [/\p{Lu}/u, 0.73],
-  // The scripts of India and Sri Lanka.
-  [/[\u0900-\u0dff]/, 0.85],
+  // The Arabic script.
+  [/[\u0600-\u06ff]/, 0.56],
+  // The scripts of southern India and Sri Lanka.
+  [/[\u0b80-\u0dff]/, 0.85],
   // Chinese, Japanese and Korean.
   [/[\u2e80-\uffef]/, 1],
 ];

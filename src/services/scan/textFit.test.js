@@ -17,9 +17,9 @@ it('shrinks a long word instead of breaking it', () => {
 });
 
 it('wraps Japanese between characters', () => {
-  expect(fitText('レンズ豆のスープ', { width: 180, height: 100 }, 40)).toEqual({
+  expect(fitText('レンズ豆のスープ', { width: 190, height: 100 }, 40)).toEqual({
     fontSize: 40,
-    width: 180,
+    width: 184,
     height: 96,
   });
 });
