@@ -1,6 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/common';
 import { useIsShort } from '../../hooks/useIsShort';
@@ -33,8 +33,13 @@ export function ChatLayout({ conversation, toolbar, onType }) {
         />
       )}
       <View style={styles.footer}>
-        <OwnerNotice conversation={conversation} onType={onType} />
-        <GuestNotice conversation={conversation} onType={onType} />
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.notices}
+        >
+          <OwnerNotice conversation={conversation} onType={onType} />
+          <GuestNotice conversation={conversation} onType={onType} />
+        </ScrollView>
         <View style={styles.speakers}>
           {['B', 'A'].map(speaker => (
             <View key={speaker} style={styles.speaker}>
@@ -61,10 +66,13 @@ export function ChatLayout({ conversation, toolbar, onType }) {
 
 const createStyles = colors =>
   StyleSheet.create({
+    notices: { gap: spacing.sm },
     footer: {
+      flexShrink: 1,
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.md,
       borderTopColor: colors.border,
       borderTopWidth: 1,
     },

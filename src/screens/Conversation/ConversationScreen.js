@@ -62,7 +62,7 @@ export function ConversationScreen({ navigation }) {
           />
         }
       />
-      {dialog?.name === 'typing' && (
+      {dialog?.name === 'typing' && !conversation.isLocked && (
         <TypingDialog
           languages={conversation.languages}
           draft={draft}

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -21,10 +20,12 @@ export function useConversation() {
   const isPremium = useIsPremium();
   const { autoSpeakEntry } = useSpeechActions();
   const speechInput = useSpeechInput();
-  const [session] = useState(() => createConversationSession(services));
+  const [session] = useState(() =>
+    createConversationSession(services, speakEntry),
+  );
   const [liveTranslator] = useState(() => createLiveTranslator(services));
-  const { title, turns, savedTurns } = useStore(session.store);
-  const { previewText } = useStore(liveTranslator.store);
+  const { title, turns, savedTurns } = useStoreState(session.store);
+  const { previewText } = useStoreState(liveTranslator.store);
   const languages = { A: source, B: target };
   const { interruptListening, clearFailure } = speechInput;
 
@@ -54,14 +55,14 @@ export function useConversation() {
 
   function speakEntry(entry) {
     // The microphone would hear the reading if the next turn has begun.
-    if (entry && !speechInput.isMicrophoneOpen()) {
+    if (!speechInput.isMicrophoneOpen()) {
       autoSpeakEntry(entry);
     }
   }
 
   function addTurn(speaker, text) {
     clearFailure();
-    session.addTurn(describeTurn(speaker, text)).then(speakEntry);
+    session.addTurn(describeTurn(speaker, text));
   }
 
   function startTurn(speaker) {
@@ -99,9 +100,15 @@ export function useConversation() {
     hasUnsavedTurns: turns !== savedTurns,
     startTurn,
     addTurn,
-    retryTurn: (turn, options) =>
-      session.translateTurn(turn, options).then(speakEntry),
+    retryTurn: session.translateTurn,
     saveSession: nextTitle =>
       session.saveSession({ title: nextTitle, langA: source, langB: target }),
   };
+}
+
+/** Follows `store` in React state. zustand's `useStore` renders synchronously, which would delay a turn's request. */
+function useStoreState(store) {
+  const [state, setState] = useState(store.getState);
+  useEffect(() => store.subscribe(nextState => setState(nextState)), [store]);
+  return state;
 }

@@ -5,9 +5,12 @@ import { createStore } from 'zustand/vanilla';
  * One conversation in progress. Its `store` holds `{ title, turns, savedTurns }`.
  *
  * A turn's `status` is `pending`, `preparing`, `translated` or `failed`. Its `translatedText` is empty until
- * the translation succeeds.
+ * the translation succeeds. `onTranslation` then receives the History entry.
  */
-export function createConversationSession({ translator, conversations }) {
+export function createConversationSession(
+  { translator, conversations },
+  onTranslation,
+) {
   const id = uuid.v4();
   const createdAt = new Date().toISOString();
   const initialTurns = [];
@@ -26,7 +29,6 @@ export function createConversationSession({ translator, conversations }) {
     }));
   }
 
-  /** Resolves to the History entry of the translation, or to null if it failed. */
   async function translateTurn(turn, { forceOffline = false } = {}) {
     const request = {
       mode: 'conversation',
@@ -43,12 +45,12 @@ export function createConversationSession({ translator, conversations }) {
         signal: controller.signal,
         onPreparing: () => updateTurn(turn.id, { status: 'preparing' }),
       });
+      // Before the update, so that the reading does not wait for a render.
+      onTranslation(entry);
       const { translatedText, offline } = entry;
       updateTurn(turn.id, { status: 'translated', translatedText, offline });
-      return entry;
     } catch (error) {
       updateTurn(turn.id, { status: 'failed', error });
-      return null;
     } finally {
       controllers.delete(controller);
     }
@@ -68,7 +70,7 @@ export function createConversationSession({ translator, conversations }) {
         translatedText: '',
       };
       store.setState(({ turns }) => ({ turns: [...turns, turn] }));
-      return translateTurn(turn);
+      translateTurn(turn);
     },
 
     /** Saves every turn, translated or not. A second call replaces the first save. */
