@@ -79,7 +79,7 @@ function checkBundle(bundlePath) {
   return failures;
 }
 
-/** Runs the same command as settings.gradle and the Podfile, and returns one message for each failure. */
+/** Runs the autolinking tool of settings.gradle and the Podfile, and returns one message for each failure. */
 function checkAutolinking(platform) {
   const runAutolinking = command =>
     JSON.parse(
@@ -97,7 +97,8 @@ function checkAutolinking(platform) {
       .map(({ packageName }) => packageName),
   ];
   return Object.keys(readJson('package.json').dependencies)
-    .filter(name => hasNativeCode(name) && !linkedNames.includes(name))
+    .filter(name => name !== 'react-native' && hasNativeCode(name))
+    .filter(name => !linkedNames.includes(name))
     .map(name => `${name} is not autolinked`);
 }
 
