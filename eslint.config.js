@@ -83,6 +83,7 @@ module.exports = [
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
+        { name: 'require', message: 'Use an import declaration.' },
         ...['TextDecoder', 'WebAssembly'].map(name => ({
           name,
           message: MISSING_IN_HERMES,
@@ -112,7 +113,7 @@ module.exports = [
   {
     files: ['src/native/**/*.js'],
     ignores: ['**/*.test.js'],
-    rules: restrictImports(),
+    rules: { ...restrictImports(), 'no-restricted-globals': 'off' },
   },
   {
     files: [

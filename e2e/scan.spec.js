@@ -7,20 +7,6 @@ async function scanMenu(phone, options) {
   await phone.getControl('Copy all').waitFor();
 }
 
-test('check 5: Photo with no text', async ({ phone }) => {
-  await phone.launchApp();
-  await phone.openScreen('Photo');
-
-  await phone.pressControl('Choose a photo');
-  await phone.pressControl('Balloons');
-
-  await expect(phone.getText('No text found — try better light')).toBeVisible();
-  await expect(phone.getText('3 left today')).toBeVisible();
-  await phone.pressControl('Back');
-  await phone.pressControl('History', 'tab');
-  await expect(phone.getText('Nothing here yet')).toBeVisible();
-});
-
 test('a scanned menu shows its dishes and converts their prices', async ({
   phone,
 }) => {

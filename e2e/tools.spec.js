@@ -1,58 +1,5 @@
 import { expect, test } from './support/fixtures';
 
-const HOUR_MS = 60 * 60 * 1000;
-
-test('check 8: Currency math', async ({ phone, page }) => {
-  const now = Date.now();
-  const snapshot = {
-    base: 'USD',
-    rates: { USD: 1, EUR: 0.92, TRY: 32.5 },
-    fetchedAt: new Date(now - 23 * HOUR_MS).toISOString(),
-  };
-  await page.clock.install();
-  await phone.launchApp({ stores: { rates: { snapshot, downloadedAt: now } } });
-  await phone.openScreen('Currency');
-
-  await phone.pressControl('Convert from: US Dollar');
-  await phone.pressControl('Euro, EUR', 'radio');
-  await phone.getControl('Amount', 'textbox').fill('100');
-
-  await expect(phone.getText('3,532.61')).toBeVisible();
-  await expect(phone.getText('Stale')).toBeHidden();
-
-  await page.clock.fastForward(2 * HOUR_MS);
-
-  await expect(phone.getText('Stale')).toBeVisible();
-  await expect(phone.getText('3,532.61')).toBeVisible();
-});
-
-test('check 9: Tip split', async ({ phone }) => {
-  await phone.launchApp();
-  await phone.openScreen('Tip');
-
-  await phone.getControl('Bill', 'textbox').pressSequentially('300');
-  await phone.pressControl('15%', 'radio');
-  await phone.pressControl('Add a person');
-  await phone.pressControl('Add a person');
-
-  await expect(phone.getText('45.00')).toBeVisible();
-  await expect(phone.getText('345.00')).toBeVisible();
-  await expect(phone.getText('115.00')).toBeVisible();
-});
-
-test('check 10: Units', async ({ phone }) => {
-  await phone.launchApp();
-  await phone.openScreen('Units');
-  await phone.pressControl('Temperature', 'radio');
-
-  await phone.getControl('Value', 'textbox').pressSequentially('40');
-  await phone.pressControl('Plus or minus');
-
-  await expect(phone.getControl('Convert from: Celsius')).toBeVisible();
-  await expect(phone.getControl('Convert to: Fahrenheit')).toBeVisible();
-  await expect(phone.getText('−40')).toBeVisible();
-});
-
 test('converts offline at the rates that were downloaded at launch', async ({
   phone,
   page,

@@ -38,7 +38,7 @@ module.exports = async function startServers() {
 
 async function startPreview(apiPort) {
   // A development build keeps React's warnings, which fail a test.
-  process.env.NODE_ENV = 'development';
+  process.env.NODE_ENV ??= 'development';
   const vite = await import('vite');
   const { createApiProxy } = await import(VITE_CONFIG_PATH);
   const outDir = await mkdtemp(path.join(tmpdir(), 'lisan-preview-'));
