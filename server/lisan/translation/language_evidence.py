@@ -8,7 +8,7 @@ import math
 from functools import cache
 
 import regex
-from py3langid.langid import MODEL_FILE, LanguageIdentifier  # type: ignore[import-untyped]
+from py3langid.langid import MODEL_FILE, LanguageIdentifier
 
 from lisan.languages import LANGUAGES, TURKISH
 from lisan.text.glossary import find_glossary_entry
