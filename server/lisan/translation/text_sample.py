@@ -13,10 +13,17 @@ _SENTENCE_CASE_MARKER = regex.compile(r"(?<!\S)\p{Ll}|(?!\p{Latin})\p{L}")
 _MID_SENTENCE_NAME = regex.compile(r"(?<=[\p{L}\p{M}] )(?=\p{Latin})\p{Lu}\p{Ll}++(?!')")
 _TURKISH_ONLY_CAPITAL = regex.compile("[ĞİŞ]")
 _WORD = regex.compile(r"\p{L}[\p{L}\p{M}]*(?:'\p{L}+)?")
+_LATIN_WORD = regex.compile(r"\p{Latin}[\p{Latin}']*")
+# Scripts without spaces are divided into runs of about a word's length.
+_NON_LATIN_WORD = regex.compile(
+    r"(?V1)\p{Han}{1,2}|[\p{Hiragana}\p{Katakana}ー\p{Thai}]{1,6}|[\p{L}--\p{Latin}][\p{L}\p{M}--\p{Latin}]*"
+)
+# Other scripts borrow Latin words ("duty free") more freely than Latin text quotes theirs.
+NON_LATIN_WORD_WEIGHT = 2
 
 
 def extract_sample(text: str) -> str:
-    """Return the words of `text` in lower case, without names, addresses, numbers and units."""
+    """Return the words of `text` in lower case, without names, addresses, numbers, units and a minority script."""
     text = unicodedata.normalize("NFC", text).replace("’", "'")
     text = _UNIT_SYMBOL.sub(" ", _URL_OR_EMAIL_ADDRESS.sub(" ", text))
     if _SENTENCE_CASE_MARKER.search(text):
@@ -24,4 +31,10 @@ def extract_sample(text: str) -> str:
         text = _MID_SENTENCE_NAME.sub("", text)
     if text.isupper() and _TURKISH_ONLY_CAPITAL.search(text):
         text = to_turkish_lower_case(text)
-    return " ".join(_WORD.findall(text.replace("İ", "i").lower()))
+    return " ".join(_WORD.findall(_remove_minority_script(text).replace("İ", "i").lower()))
+
+
+def _remove_minority_script(text: str) -> str:
+    """N-grams attribute any mixture of scripts to a language whose corpus mixes them, such as Serbian."""
+    is_latin = len(_LATIN_WORD.findall(text)) >= len(_NON_LATIN_WORD.findall(text)) * NON_LATIN_WORD_WEIGHT
+    return (_NON_LATIN_WORD if is_latin else _LATIN_WORD).sub(" ", text)

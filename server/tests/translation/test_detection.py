@@ -64,6 +64,21 @@ def test_a_foreign_name_does_not_change_the_language(text, expected_language):
 @pytest.mark.parametrize(
     ("text", "expected_language"),
     [
+        ("What is спасибо?", "en"),
+        ("What does สวัสดี mean?", "en"),
+        ("नमस्ते ne demek?", "tr"),
+        ("Мне нужен late check out", "ru"),
+        ("check in 在哪里", "zh-Hans"),
+        ("duty free อยู่ที่ไหน", "th"),
+    ],
+)
+def test_words_in_a_minority_script_do_not_change_the_language(text, expected_language):
+    assert detect_in_both_directions(text) == {expected_language}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_language"),
+    [
         ("Mein Bruder kommt morgen mit dem Zug.", "de"),
         ("Mon frère arrive demain.", "fr"),
         ("Мой брат приедет завтра.", "ru"),
