@@ -1,4 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
@@ -30,6 +36,15 @@ export async function renderApp({
 
 export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Presses twice before the screen has rendered the first press. */
+export async function doublePressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
 }
 
 export function advanceTime(durationMs) {

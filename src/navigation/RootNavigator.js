@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { useSetting } from '../hooks/useSetting';
@@ -32,6 +33,9 @@ const Stack = createNativeStackNavigator();
 // A native modal would cover the toasts on iOS, so these screens only slide up like one.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
 
+// A field of a covered screen can keep its focus, and its keyboard would cover the new screen.
+const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
+
 export function RootNavigator() {
   const [isOnboarded] = useSetting('isOnboarded');
   return (
@@ -39,7 +43,10 @@ export function RootNavigator() {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={SCREEN_LISTENERS}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -42,6 +42,8 @@ const createStyles = colors =>
       paddingVertical: spacing.md,
       backgroundColor: colors.text,
       borderRadius: radii.button,
+      // The toast covers the header, whose buttons stay usable.
+      pointerEvents: 'none',
     },
     message: { flexShrink: 1 },
   });

@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
@@ -7,14 +9,25 @@ export function Touchable({
   label,
   role = 'button',
   disabled = false,
+  onPress,
   style,
   ...props
 }) {
+  const navigation = useContext(NavigationContext);
+
+  // A screen receives touches until its transition ends, so a double tap could navigate twice.
+  function handlePress(event) {
+    if (!navigation || navigation.isFocused()) {
+      onPress?.(event);
+    }
+  }
+
   return (
     <Pressable
       aria-label={label}
       role={role}
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
