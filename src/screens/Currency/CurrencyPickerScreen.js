@@ -1,17 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  GroupedList,
-  Header,
-  Icon,
-  ListRow,
-  Screen,
-  SearchField,
-} from '../../components/common';
+import { OptionRow } from '../../components/OptionRow';
+import { PickerScreen } from '../../components/PickerScreen';
 import { SymbolBadge } from '../../components/SymbolBadge';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrency, getCurrencyName } from '../../services/tools/currency';
@@ -24,75 +14,39 @@ export function CurrencyPickerScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
   const { rates } = useServices();
   const { pair, recentCodes, selectCurrency } = useCurrencyPair();
-  const [query, setQuery] = useState('');
-  const [codes] = useState(() =>
-    Object.keys(rates.store.getState().snapshot.rates),
-  );
-  // A selection changes `recentCodes`, which must not move the rows during the closing animation.
-  const [sections] = useState(() =>
-    listCurrencySections({
-      codes,
-      recentCodes: [pair[side], ...recentCodes],
-      interfaceLanguage: i18n.language,
-    }).map(section => ({
-      ...section,
-      title: t(`tools.picker.sections.${section.key}`),
-    })),
-  );
-  const matches = query.trim() ? searchCurrencies(codes, query) : null;
+  const codes = Object.keys(rates.store.getState().snapshot.rates);
 
-  function handleSelect(code) {
-    selectCurrency(side, code);
-    navigation.goBack();
+  function renderRow(code) {
+    const name = getCurrencyName(code, i18n.language);
+    return (
+      <OptionRow
+        isSelected={code === pair[side]}
+        label={`${name}, ${code}`}
+        title={name}
+        subtitle={code}
+        leading={<SymbolBadge symbol={getCurrency(code).symbol} />}
+        onPress={() => {
+          selectCurrency(side, code);
+          navigation.goBack();
+        }}
+      />
+    );
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      header={<Header title={t(`tools.sides.${side}`)} dismissal="close" />}
-    >
-      <SearchField
-        label={t('tools.picker.search')}
-        value={query}
-        onChangeText={setQuery}
-      />
-      {matches?.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          title={t('tools.picker.noMatches.title')}
-          message={t('tools.picker.noMatches.message')}
-        />
-      ) : (
-        <GroupedList
-          sections={matches ? [{ key: 'matches', data: matches }] : sections}
-          keyExtractor={code => code}
-          renderRow={code => (
-            <CurrencyRow
-              code={code}
-              isSelected={code === pair[side]}
-              onPress={() => handleSelect(code)}
-            />
-          )}
-        />
-      )}
-    </Screen>
-  );
-}
-
-function CurrencyRow({ code, isSelected, onPress }) {
-  const { i18n } = useTranslation();
-  const name = getCurrencyName(code, i18n.language);
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      label={`${name}, ${code}`}
-      title={name}
-      titleColor={isSelected ? 'primary' : 'text'}
-      subtitle={code}
-      leading={<SymbolBadge symbol={getCurrency(code).symbol} />}
-      trailing={isSelected && <Icon icon={Check} color="primary" />}
-      onPress={onPress}
+    <PickerScreen
+      title={t(`tools.sides.${side}`)}
+      keyPrefix="tools.picker"
+      listSections={() =>
+        listCurrencySections({
+          codes,
+          recentCodes: [pair[side], ...recentCodes],
+          interfaceLanguage: i18n.language,
+        })
+      }
+      searchItems={query => searchCurrencies(codes, query)}
+      keyExtractor={code => code}
+      renderRow={renderRow}
     />
   );
 }

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Icon, ListRow } from '../../components/common';
+import { Badge } from '../../components/common';
 import { LanguageBadge } from '../../components/LanguageBadge';
 import { OfflineBadge } from '../../components/OfflineBadge';
+import { OptionRow } from '../../components/OptionRow';
 import { useLanguageName } from '../../hooks/useLanguageName';
 
 /** `status` is `offline`, `unavailable`, `noSpeech` or null. */
@@ -13,12 +13,11 @@ export function LanguageRow({ language, status, isSelected, onPress }) {
   const name = useLanguageName()(language.code);
   const statusText = status && t(`languages.status.${status}`);
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
+    <OptionRow
+      isSelected={isSelected}
       label={status ? `${name}, ${statusText}` : name}
       title={name}
-      titleColor={isSelected ? 'primary' : 'text'}
+
       subtitle={language.nativeName}
       leading={<LanguageBadge code={language.code} />}
       trailing={
@@ -26,7 +25,6 @@ export function LanguageRow({ language, status, isSelected, onPress }) {
           {status === 'offline' && <OfflineBadge />}
           {status === 'unavailable' && <Badge label={statusText} />}
           {status === 'noSpeech' && <Badge icon={MicOff} label={statusText} />}
-          {isSelected && <Icon icon={Check} color="primary" />}
         </>
       }
       onPress={onPress}

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
-import { Icon, ListRow, Text } from '../../components/common';
+import { Text } from '../../components/common';
+import { OptionRow } from '../../components/OptionRow';
 import { SelectorButton } from '../../components/SelectorButton';
 import { SymbolBadge } from '../../components/SymbolBadge';
 import { useTheme } from '../../context/ThemeContext';
@@ -84,15 +84,13 @@ export function UnitSelector({ side, category, unit, onSelect }) {
 
 function renderOption({ name, symbol }, isSelected) {
   return (
-    <ListRow
+    <OptionRow
       accessible
-      role="radio"
       aria-label={name}
-      aria-checked={isSelected}
+      isSelected={isSelected}
       title={name}
-      titleColor={isSelected ? 'primary' : 'text'}
+
       leading={<SymbolBadge symbol={symbol} isOnTint={isSelected} />}
-      trailing={isSelected && <Icon icon={Check} color="primary" />}
     />
   );
 }
