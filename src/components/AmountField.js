@@ -46,8 +46,7 @@ export function AmountField({
   const { value, onChangeText } = useMaskedInputProps({
     value: input.text,
     mask: createAmountMask,
-    onChangeText: (_maskedText, text) =>
-      input.setText(normalizeAmountText(text, languageTag)),
+    onChangeText: (_maskedText, text) => input.setText(text),
   });
   const { style: fittedStyle, ...fittedProps } = useFittedAmountProps(
     value,
@@ -68,6 +67,9 @@ export function AmountField({
         placeholder={prompt ?? '0'}
         value={value}
         onChangeText={onChangeText}
+        onBlur={() =>
+          input.setText(normalizeAmountText(input.text, languageTag))
+        }
         style={[
           styles.input,
           sizeStyle,

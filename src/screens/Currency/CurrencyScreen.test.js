@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -79,6 +79,13 @@ describe('converting', () => {
     expect(screen.getByText('€141.54')).toBeOnTheScreen();
   });
 
+  it('lists what round foreign prices cost on a phone whose currency is the lira', async () => {
+    await openCurrencyScreen({ controls: { currencyCode: 'TRY' } });
+
+    expect(screen.getByText('€100')).toBeOnTheScreen();
+    expect(screen.getByText('₺3,532.61')).toBeOnTheScreen();
+  });
+
   it('explains a currency that has no rate', async () => {
     await openCurrencyScreen({ controls: { currencyCode: 'HRK' } });
 
@@ -89,10 +96,27 @@ describe('converting', () => {
 });
 
 describe('the amount field', () => {
-  it('rewrites a pasted price as a plain number', async () => {
-    await openCurrencyScreen();
+  it.each([
+    ['1,250', 'en-US', '1\u2008250'],
+    ['1.250', 'de-DE', '1\u2008250'],
+    ['1,250', 'de-DE', '1,250'],
+    ['12,5', 'en-US', '12.5'],
+    ['1,250,000', 'en-US', '1\u2008250\u2008000'],
+    ['₺1.250', 'en-US', '1\u2008250'],
+  ])('reads the keys %s in %s as %s', async (keys, languageTag, expected) => {
+    await openCurrencyScreen({ controls: { languageTag } });
+    enterAmount('');
 
+    await userEvent.type(screen.getByLabelText('Amount'), keys);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue(expected);
+  });
+
+  it('rewrites a pasted price as a plain number on blur', async () => {
+    await openCurrencyScreen();
     enterAmount('1.250,50 TL');
+
+    fireEvent(screen.getByLabelText('Amount'), 'blur');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1 250.50');
   });

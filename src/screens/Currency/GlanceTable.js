@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ValueTable } from '../../components/ValueTable';
-import { LIRA } from '../../constants/currencies';
+import { useServices } from '../../context/ServicesContext';
 import { useLanguageTag } from '../../hooks/useLanguageTag';
 import {
   convertCurrency,
   getCurrency,
+  getHomeCurrencyCode,
   listReferenceAmounts,
 } from '../../services/tools/currency';
 import { formatMoney } from '../../services/tools/numberFormat';
@@ -15,8 +16,12 @@ import { swapPair } from '../../services/tools/toolChoices';
 export function GlanceTable({ conversion }) {
   const { t } = useTranslation();
   const languageTag = useLanguageTag();
+  const deviceCode = useServices().device.getCurrencyCode();
+  const homeCode = [conversion.from, conversion.to].includes(deviceCode)
+    ? deviceCode
+    : getHomeCurrencyCode(conversion);
   const { from, to } =
-    conversion.from === LIRA ? conversion : swapPair(conversion);
+    conversion.to === homeCode ? conversion : swapPair(conversion);
   const isSymbolShared = getCurrency(from).symbol === getCurrency(to).symbol;
 
   function formatPrice(amount, code, decimalCount) {

@@ -2,7 +2,7 @@ import { parseAmount } from './amounts';
 
 const AMOUNT_LIMIT = 1e12;
 // What a field holds before the first digit.
-const INCOMPLETE_TEXT_PATTERN = /^[-\u2212]?\s*$/;
+const INCOMPLETE_TEXT_PATTERN = /^[-\u2212]?\s*[.,\u066b]?$/;
 
 /**
  * Returns the `{ value, errorCode }` of a field's `text`. Both are null until a number has been entered.

@@ -4,12 +4,15 @@ import {
   validatePercent,
 } from './amountValidation';
 
-it.each(['', ' ', '-', '−'])('treats %j as not yet entered', text => {
-  expect(readAmountText(text, 'en-US', validateNonNegative)).toEqual({
-    value: null,
-    errorCode: null,
-  });
-});
+it.each(['', ' ', '-', '−', ',', '−.'])(
+  'treats %j as not yet entered',
+  text => {
+    expect(readAmountText(text, 'en-US', validateNonNegative)).toEqual({
+      value: null,
+      errorCode: null,
+    });
+  },
+);
 
 it.each([
   ['abc', 'notANumber'],

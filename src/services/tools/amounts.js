@@ -54,21 +54,19 @@ export function parseAmount(text, languageTag) {
 }
 
 /**
- * Rewrites a field's `text` as ungrouped digits with the locale's decimal separator. That form is
- * unambiguous, so a later keystroke or deletion cannot change its meaning. Invalid text is returned unchanged.
+ * Rewrites a complete `text` as ungrouped digits with the locale's decimal separator, a form that is unambiguous.
+ * It does not apply during typing, where `1,2` may still become `1,250`. Invalid text is returned unchanged.
  */
 export function normalizeAmountText(text, languageTag) {
-  const parts =
-    splitAmount(text, languageTag) ??
-    splitAmount(text.replace(/[.,]$/, ''), languageTag);
+  const parts = splitAmount(text, languageTag);
   if (!parts) {
     return text;
   }
   const { decimalSeparator } = getNumberConventions(languageTag);
   return (
     (parts.isNegative ? MINUS_SIGN : '') +
-    (parts.integer || parts.fraction ? parts.integer : '0') +
-    (parts.fraction === null ? '' : decimalSeparator + parts.fraction)
+    parts.integer +
+    (parts.fraction ? decimalSeparator + parts.fraction : '')
   );
 }
 
