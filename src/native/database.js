@@ -4,13 +4,23 @@ import SQLite from 'react-native-sqlite-storage';
 const OPEN_OPTIONS = { name: 'lisan.db', location: 'default' };
 
 export function createDatabase() {
-  const connection = new Promise((resolve, reject) =>
-    SQLite.openDatabase({ ...OPEN_OPTIONS }, resolve, reject),
-  );
+  let connection = null;
+
+  /** Opens the database on first use, and again after a failure. */
+  function getConnection() {
+    connection ??= new Promise((resolve, reject) =>
+      SQLite.openDatabase({ ...OPEN_OPTIONS }, resolve, reject),
+    ).catch(error => {
+      connection = null;
+      throw error;
+    });
+    return connection;
+  }
+
   return {
     /** Resolves to the result's rows, as objects. */
     async execute(sql, parameters = []) {
-      const database = await connection;
+      const database = await getConnection();
       const result = await new Promise((resolve, reject) =>
         database.executeSql(sql, parameters, resolve, reject),
       );
@@ -19,7 +29,7 @@ export function createDatabase() {
 
     /** Runs `statements`, a list of `[sql, parameters]`, and rolls all back if one fails. */
     async executeTransaction(statements) {
-      const database = await connection;
+      const database = await getConnection();
       await new Promise((resolve, reject) =>
         database.sqlBatch(statements, resolve, reject),
       );

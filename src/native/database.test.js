@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import SQLite from 'react-native-sqlite-storage';
 
 import { createDatabase } from './database';
 
@@ -6,6 +7,7 @@ import { createDatabase } from './database';
 const executedStatements = [];
 NativeModules.SQLite = {
   open: (_options, onSuccess) => setImmediate(onSuccess),
+  delete: (_options, onSuccess) => setImmediate(onSuccess),
   backgroundExecuteSqlBatch({ executes }, onSuccess) {
     executedStatements.push(
       ...executes.map(({ sql, params }) => [sql, params]),
@@ -53,5 +55,24 @@ it('rolls back a transaction with an invalid statement', async () => {
     'BEGIN',
     'INVALID',
     'ROLLBACK',
+  ]);
+});
+
+it('opens the database again after a failure to open it', async () => {
+  await new Promise(resolve =>
+    SQLite.deleteDatabase({ name: 'lisan.db', location: 'default' }, resolve),
+  );
+  jest
+    .spyOn(NativeModules.SQLite, 'open')
+    .mockImplementationOnce((_options, _onSuccess, onError) =>
+      setImmediate(onError),
+    );
+  const newDatabase = createDatabase();
+  await expect(newDatabase.execute('SELECT 1')).rejects.toThrow(
+    'Could not open database',
+  );
+
+  expect(await newDatabase.execute('SELECT text FROM notes')).toEqual([
+    { text: 'çay' },
   ]);
 });
