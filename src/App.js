@@ -8,7 +8,7 @@ import { ToastHost } from './components/common';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { FatalError } from './components/FatalError';
 import { ConfirmationProvider } from './context/ConfirmationContext';
-import { ServicesProvider } from './context/ServicesContext';
+import { ServicesProvider, useServices } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { useSetting } from './hooks/useSetting';
 import { useStyles } from './hooks/useStyles';
@@ -68,7 +68,11 @@ function ServicesLoader({ adapters, i18n }) {
 }
 
 function ThemedApp() {
+  const { device } = useServices();
   const [appearance] = useSetting('appearance');
+  useEffect(() => {
+    device.setAppearance(appearance);
+  }, [device, appearance]);
   return (
     <ThemeProvider appearance={appearance}>
       <ConfirmationProvider>

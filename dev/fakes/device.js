@@ -4,6 +4,7 @@ export const DEVICE_CONTROLS = {
   languageTag: 'en-US',
   currencyCode: 'USD',
   isForeground: true,
+  nativeAppearance: 'system',
   clipboardText: '',
 };
 
@@ -22,6 +23,7 @@ export function createFakeDevice({ controls, recordEvent }) {
     getCurrencyCode: () => controls.getState().currencyCode,
     getLanguageTag: () => controls.getState().languageTag,
     openUrl: async url => recordEvent('openUrl', { url }),
+    setAppearance: nativeAppearance => controls.setState({ nativeAppearance }),
     watchConnectivity: listener =>
       watchControl('isAirplaneMode', isAirplaneMode =>
         listener(!isAirplaneMode),

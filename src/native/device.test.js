@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 import { createDevice } from './device';
 
@@ -54,3 +54,18 @@ it.each([
 
   expect(listener).toHaveBeenCalledWith(expected);
 });
+
+it.each([
+  ['system', 'unspecified'],
+  ['light', 'light'],
+  ['dark', 'dark'],
+])(
+  'applies the appearance %s as the color scheme %s',
+  (appearance, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createDevice().setAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+  },
+);

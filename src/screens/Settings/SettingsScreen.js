@@ -43,6 +43,7 @@ export function SettingsScreen({ navigation }) {
         <SwitchRow
           icon={Volume2}
           title={t('settings.autoSpeak')}
+          subtitle={t('settings.autoSpeakHint')}
           value={autoSpeak}
           onValueChange={setAutoSpeak}
         />

@@ -42,6 +42,15 @@ it('saves the appearance', async () => {
   expect(readSettings().appearance).toBe('dark');
 });
 
+it('applies the appearance to native views', async () => {
+  const { controls } = await openSettings();
+
+  await pressControl('Appearance: System');
+  await pressControl('Dark', 'radio');
+
+  expect(controls.getState().nativeAppearance).toBe('dark');
+});
+
 it('switches the interface language at once', async () => {
   await openSettings();
 
