@@ -5,10 +5,18 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
+import { DESTINATION_ICONS } from '../constants/destinationIcons';
 import { useErrorText } from '../hooks/useErrorText';
 import { useIsPremium } from '../hooks/useIsPremium';
 import { useOfflineLanguages } from '../hooks/useOfflineLanguages';
 import { Banner, Button } from './common';
+
+// A retry rarely resolves these errors, and the phrasebook needs neither a connection nor a model.
+const PHRASEBOOK_ERROR_CODES = [
+  'pack_required',
+  'pack_locked',
+  'language_unavailable',
+];
 
 /** Explains why a text `request` failed, and offers each next step. `onRetry` receives the request to submit. */
 export function TranslationErrorBanner({ error, request, onRetry }) {
@@ -46,6 +54,13 @@ export function TranslationErrorBanner({ error, request, onRetry }) {
           icon={Sparkles}
           label={t('common.upgrade')}
           onPress={() => navigation.navigate('Paywall', { reason: 'packs' })}
+        />
+      )}
+      {PHRASEBOOK_ERROR_CODES.includes(error.code) && (
+        <Action
+          icon={DESTINATION_ICONS.Phrases}
+          label={t('translation.openPhrases')}
+          onPress={() => navigation.navigate('Phrases')}
         />
       )}
     </Banner>

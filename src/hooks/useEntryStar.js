@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
@@ -13,14 +13,14 @@ export function useEntryStar(entry) {
     queryFn: () => history.getEntry(entry.id),
     placeholderData: entry,
   });
-  const isStarred = savedEntry?.starred ?? false;
-
-  function toggleStar() {
-    const write = savedEntry
-      ? history.setStarred(entry.id, !isStarred)
-      : history.addEntry({ ...entry, starred: true });
-    write.catch(() => showErrorToast(t('common.changeNotSaved')));
-  }
-
-  return { isStarred, toggleStar };
+  const { mutate } = useMutation({
+    mutationFn: () => history.toggleStar(entry),
+    // Mutations of one scope run in sequence, so each press sees the result of the previous one.
+    scope: { id: entry.id },
+    onError: () => showErrorToast(t('common.changeNotSaved')),
+  });
+  return {
+    isStarred: savedEntry?.starred ?? false,
+    toggleStar: () => mutate(),
+  };
 }

@@ -6,6 +6,8 @@ import { foldText } from '../utils/text';
 
 export const DISHES_CATEGORY = 'dishes';
 
+const STEM_LENGTH = 6;
+
 export function findDish(glossaryId) {
   return getDishes().find(dish => dish.id === glossaryId);
 }
@@ -17,8 +19,8 @@ export function loadStarredPhrases({ loadStore }) {
 }
 
 /**
- * Returns the `reader` and `listener` languages of the phrasebook for the app's pair. English replaces a
- * language that the phrasebook lacks, and `missingLanguage` names it.
+ * Returns the `reader` and `listener` languages of the phrasebook for the app's pair. English, or else Turkish,
+ * replaces a language that the phrasebook lacks, and `missingLanguage` names it.
  */
 export function selectPhrasebookLanguages(source, target) {
   const availableLanguages = Object.keys(
@@ -63,10 +65,16 @@ export function listPhrasebookItems({ reader, listener }) {
   }));
 }
 
-/** Returns the items that contain every word of `query`, ignoring case and diacritics. */
+/**
+ * Returns the items that contain every word of `query`, ignoring case and diacritics. Those that contain only
+ * the stems follow, so that `allergy` finds `allergic`.
+ */
 export function searchPhrasebookItems(items, query) {
-  const words = foldText(query).split(' ');
-  return items.filter(item =>
-    words.every(word => item.searchText.includes(word)),
-  );
+  const words = foldText(query)
+    .replace(/[?!.,]/g, '')
+    .split(' ');
+  const stems = words.map(word => word.slice(0, STEM_LENGTH));
+  const findMatches = terms =>
+    items.filter(item => terms.every(term => item.searchText.includes(term)));
+  return [...new Set([...findMatches(words), ...findMatches(stems)])];
 }

@@ -1,4 +1,8 @@
-import { selectPhrasebookLanguages } from './phrasebook';
+import {
+  listPhrasebookItems,
+  searchPhrasebookItems,
+  selectPhrasebookLanguages,
+} from './phrasebook';
 
 it.each([
   ['de', 'tr', { reader: 'de', listener: 'tr' }],
@@ -10,5 +14,16 @@ it.each([
   'selects the languages for the pair %s to %s',
   (source, target, expected) => {
     expect(selectPhrasebookLanguages(source, target)).toEqual(expected);
+  },
+);
+
+it.each(['peanut allergy', 'PEANUTS?', 'yer fistigi alerjisi'])(
+  'finds the peanut allergy phrase with the query %j',
+  query => {
+    const items = listPhrasebookItems({ reader: 'en', listener: 'tr' });
+
+    expect(
+      searchPhrasebookItems(items, query).map(item => item.text),
+    ).toContain('Yer fıstığına alerjim var.');
   },
 );

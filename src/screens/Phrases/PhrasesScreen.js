@@ -37,7 +37,7 @@ export function PhrasesScreen({ navigation }) {
   const getLanguageName = useLanguageName();
   const [category, setCategory] = useState('basics');
   const [query, setQuery] = useState('');
-  const { items, missingLanguage, starredIds, toggleStar } = usePhrases({
+  const { items, languages, starredIds, toggleStar } = usePhrases({
     category,
     query,
   });
@@ -77,12 +77,14 @@ export function PhrasesScreen({ navigation }) {
           />
         ))}
       </ChipRow>
-      {missingLanguage && (
+      {languages.missingLanguage && (
         <Banner
           tone="primary"
           icon={Info}
           title={t('phrases.missingLanguage', {
-            language: getLanguageName(missingLanguage),
+            language: getLanguageName(languages.missingLanguage),
+            reader: getLanguageName(languages.reader),
+            listener: getLanguageName(languages.listener),
           })}
         />
       )}

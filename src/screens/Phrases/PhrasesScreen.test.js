@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 
-async function openPhrases(controls) {
-  await renderApp({ controls });
+async function openPhrases(options) {
+  await renderApp(options);
   await pressControl('Phrases');
 }
 
@@ -15,7 +15,7 @@ function enterQuery(query) {
 }
 
 it('shows a category to a free user without a connection', async () => {
-  await openPhrases({ isAirplaneMode: true });
+  await openPhrases({ controls: { isAirplaneMode: true } });
 
   await pressControl('Eating out', 'radio');
 
@@ -40,23 +40,40 @@ it('lists a starred phrase under Starred', async () => {
   expect(screen.getByText('Hesap, lütfen.')).toBeOnTheScreen();
 });
 
-it('says that English replaces a language without phrases', async () => {
-  await openPhrases({ languageTag: 'fi-FI' });
+it.each([
+  [
+    'fi',
+    'tr',
+    'There are no Finnish phrases yet, so these are in English and Turkish.',
+  ],
+  [
+    'en',
+    'el',
+    'There are no Greek phrases yet, so these are in English and Turkish.',
+  ],
+  [
+    'de',
+    'el',
+    'There are no Greek phrases yet, so these are in German and English.',
+  ],
+])(
+  'names the languages that it shows for the pair %s to %s',
+  async (sourceLang, targetLang, expected) => {
+    await openPhrases({
+      stores: { settings: { isOnboarded: true, sourceLang, targetLang } },
+    });
 
-  expect(
-    screen.getByText(
-      'There are no Finnish phrases yet, so these are in English.',
-    ),
-  ).toBeOnTheScreen();
-});
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
 
-it('passes a query without matches to the Text screen', async () => {
-  await openPhrases();
+it('translates a query without matches on the Text screen', async () => {
+  await openPhrases({
+    routes: { '/translate': () => ({ translatedText: 'ksilofon' }) },
+  });
   enterQuery('xylophone');
 
   await pressControl('Translate it');
 
-  expect(screen.getByLabelText('Text to translate')).toHaveDisplayValue(
-    'xylophone',
-  );
+  expect(await screen.findByText('ksilofon')).toBeOnTheScreen();
 });

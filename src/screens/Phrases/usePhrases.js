@@ -15,10 +15,8 @@ export const STARRED_CATEGORY = 'starred';
 export function usePhrases({ category, query }) {
   const { starredPhrases } = useServices();
   const { source, target } = useLanguagePair();
-  const { reader, listener, missingLanguage } = selectPhrasebookLanguages(
-    source,
-    target,
-  );
+  const languages = selectPhrasebookLanguages(source, target);
+  const { reader, listener } = languages;
   const allItems = useMemo(
     () => listPhrasebookItems({ reader, listener }),
     [reader, listener],
@@ -41,5 +39,5 @@ export function usePhrases({ category, query }) {
   const items = query.trim()
     ? searchPhrasebookItems(allItems, query)
     : allItems.filter(isInCategory);
-  return { items, missingLanguage, starredIds, toggleStar };
+  return { items, languages, starredIds, toggleStar };
 }

@@ -1,12 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { createStore, useStore } from 'zustand';
 
 import { Header, Screen } from '../../components/common';
 import { LanguagePairBar } from '../../components/LanguagePairBar';
 import { QuotaBadge } from '../../components/QuotaBadge';
 import { TranslationOutcome } from '../../components/TranslationOutcome';
+import { durations, spacing } from '../../theme/tokens';
 import { InputCard } from './InputCard';
 import { SamplePhrases } from './SamplePhrases';
 import { TranslateButton } from './TranslateButton';
@@ -15,6 +17,7 @@ import { useTextTranslation } from './useTextTranslation';
 // The distance from the caret to the bottom of the Translate button, which the keyboard must not cover.
 const KEYBOARD_OFFSET = 190;
 
+/** The route parameter `text` is translated at once, and `shouldFocus` opens the keyboard. */
 export function TextScreen({ route }) {
   const { t } = useTranslation();
   // A store instead of state, so that a keystroke renders the input card only.
@@ -23,28 +26,40 @@ export function TextScreen({ route }) {
   const { translation, translateDraft, swapLanguages } =
     useTextTranslation(draft);
   const inputRef = useRef(null);
+  const scrollRef = useRef(null);
+  const hasOutcome = !['idle', 'pending'].includes(translation.status);
 
+  const submitRouteText = useEffectEvent(submitText);
   useEffect(() => {
     if (route.params?.text) {
-      draft.setState({ text: route.params.text });
+      submitRouteText(route.params.text);
     }
     if (route.params?.shouldFocus) {
-      inputRef.current.focus();
+      // The native input ignores `focus` until its tab has been attached to the window.
+      const timer = setTimeout(() => inputRef.current.focus(), durations.short);
+      return () => clearTimeout(timer);
     }
-  }, [route.params, draft]);
+  }, [route.params]);
 
   function submitDraft() {
     Keyboard.dismiss();
     translateDraft();
   }
 
-  function submitSample(text) {
+  function submitText(text) {
     draft.setState({ text });
     submitDraft();
   }
 
+  async function scrollToOutcome({ nativeEvent: { layout } }) {
+    // A closing keyboard restores the earlier scroll offset, so it must have closed first.
+    await KeyboardController.dismiss();
+    scrollRef.current?.scrollTo({ y: layout.y - spacing.md });
+  }
+
   return (
     <Screen
+      scrollRef={scrollRef}
       keyboardOffset={KEYBOARD_OFFSET}
       header={
         <Header title={t('destinations.Text')}>
@@ -63,8 +78,12 @@ export function TextScreen({ route }) {
         isLoading={translation.isBusy}
         onPress={submitDraft}
       />
-      <TranslationOutcome translation={translation} />
-      {isEmpty && <SamplePhrases onSelect={submitSample} />}
+      {hasOutcome && (
+        <View onLayout={scrollToOutcome}>
+          <TranslationOutcome translation={translation} />
+        </View>
+      )}
+      {isEmpty && <SamplePhrases onSelect={submitText} />}
     </Screen>
   );
 }

@@ -1,12 +1,27 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createResponseError } from '../../../dev/fakes/network';
-import { advanceTime, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  doublePressControl,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import { InputCard } from './InputCard';
 
-const STATION_RESPONSE = { translatedText: 'İstasyon nerede?', detectedLang: null };
+const STATION_RESPONSE = {
+  translatedText: 'İstasyon nerede?',
+  detectedLang: null,
+};
 
-async function openTextScreen({ respond = () => STATION_RESPONSE, ...options } = {}) {
-  const app = await renderApp({ routes: { '/translate': respond }, ...options });
+async function openTextScreen({
+  respond = () => STATION_RESPONSE,
+  ...options
+} = {}) {
+  const app = await renderApp({
+    routes: { '/translate': respond },
+    ...options,
+  });
   await pressControl('Text', 'tab');
   return app;
 }
@@ -35,13 +50,18 @@ describe('translating', () => {
     await translateText();
     await pressControl('Translate');
 
-    expect(requests.filter(request => request.path === '/translate')).toHaveLength(1);
+    expect(
+      requests.filter(request => request.path === '/translate'),
+    ).toHaveLength(1);
   });
 
   it('ignores a response that arrives after a newer one', async () => {
     let sendLateResponse;
     const lateResponse = new Promise(resolve => (sendLateResponse = resolve));
-    await openTextScreen({ respond: ({ text }) => (text === 'First' ? lateResponse : STATION_RESPONSE) });
+    await openTextScreen({
+      respond: ({ text }) =>
+        text === 'First' ? lateResponse : STATION_RESPONSE,
+    });
     await translateText('First');
     await translateText();
 
@@ -51,7 +71,9 @@ describe('translating', () => {
   });
 
   it('shows the reversed direction when the target language is detected', async () => {
-    await openTextScreen({ respond: () => ({ translatedText: 'Okay', detectedLang: 'tr' }) });
+    await openTextScreen({
+      respond: () => ({ translatedText: 'Okay', detectedLang: 'tr' }),
+    });
     await pressControl('Auto-detect', 'switch');
 
     await translateText('tamam');
@@ -61,7 +83,9 @@ describe('translating', () => {
   });
 
   it('labels the ingredients of a dish as usual, not certain', async () => {
-    await openTextScreen({ respond: () => ({ translatedText: 'Baklava', glossaryId: 'baklava' }) });
+    await openTextScreen({
+      respond: () => ({ translatedText: 'Baklava', glossaryId: 'baklava' }),
+    });
 
     await translateText('Baklava');
 
@@ -69,7 +93,9 @@ describe('translating', () => {
   });
 
   it('translates a sample phrase with one tap', async () => {
-    await openTextScreen({ respond: () => ({ translatedText: 'Hesap, lütfen.' }) });
+    await openTextScreen({
+      respond: () => ({ translatedText: 'Hesap, lütfen.' }),
+    });
 
     await pressControl('The bill, please.');
 
@@ -92,15 +118,39 @@ describe('input', () => {
 
     fireEvent.changeText(getInput(), 'a'.repeat(5012));
 
-    expect(screen.getByText('That’s 12 characters too long.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('That’s 12 characters too long.'),
+    ).toBeOnTheScreen();
   });
 
-  it.each([['blank', ' \n'], ['too long', 'a'.repeat(5001)]])('disables Translate when the text is %s', async (_name, text) => {
+  it.each([
+    ['blank', ' \n'],
+    ['too long', 'a'.repeat(5001)],
+  ])('disables Translate when the text is %s', async (_name, text) => {
     await openTextScreen();
 
     fireEvent.changeText(getInput(), text);
 
     expect(screen.getByRole('button', { name: 'Translate' })).toBeDisabled();
+  });
+
+  it('renders only the input card on a keystroke in a long text', async () => {
+    await openTextScreen();
+    fireEvent.changeText(getInput(), 'a'.repeat(4999));
+    const cardElements = screen.UNSAFE_getByType(InputCard).findAll(() => true);
+    const otherElements = screen.root.findAll(
+      element => !cardElements.includes(element),
+    );
+    const previousProps = otherElements.map(element => element.props);
+
+    fireEvent.changeText(getInput(), 'a'.repeat(5000));
+
+    // A component that renders gives each of its children a new props object.
+    const renderedCount = otherElements.filter(
+      (element, index) => element.props !== previousProps[index],
+    ).length;
+    expect(screen.getByText('5,000 / 5,000')).toBeOnTheScreen();
+    expect(renderedCount).toBe(0);
   });
 
   it('moves the result into the input on swap', async () => {
@@ -115,7 +165,9 @@ describe('input', () => {
 
 describe('failures', () => {
   it('translates the same input on Retry after a timeout', async () => {
-    const { setControls } = await openTextScreen({ controls: { serverFault: 'timeout' } });
+    const { setControls } = await openTextScreen({
+      controls: { serverFault: 'timeout' },
+    });
     await translateText();
     await setControls({ serverFault: 'none' });
 
@@ -138,8 +190,19 @@ describe('failures', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('offers Phrases without a connection or a pack', async () => {
+    await openTextScreen({ controls: { isAirplaneMode: true } });
+    await translateText();
+
+    await pressControl('Open Phrases');
+
+    expect(screen.getByRole('heading', { name: 'Phrases' })).toBeOnTheScreen();
+  });
+
   it('names the language whose model is being installed', async () => {
-    await openTextScreen({ controls: { serverFault: 'model_preparing', languageTag: 'de-DE' } });
+    await openTextScreen({
+      controls: { serverFault: 'model_preparing', languageTag: 'de-DE' },
+    });
 
     await translateText('Hallo');
 
@@ -147,7 +210,10 @@ describe('failures', () => {
   });
 
   it('retries by itself until the model is installed', async () => {
-    const respond = jest.fn().mockRejectedValueOnce(createResponseError('model_preparing')).mockResolvedValue(STATION_RESPONSE);
+    const respond = jest
+      .fn()
+      .mockRejectedValueOnce(createResponseError('model_preparing'))
+      .mockResolvedValue(STATION_RESPONSE);
     await openTextScreen({ respond });
     await translateText();
 
@@ -184,13 +250,21 @@ describe('result actions', () => {
   it('shares the translation', async () => {
     await pressControl('Share');
 
-    expect(app.events).toContainEqual({ type: 'shareText', text: 'İstasyon nerede?' });
+    expect(app.events).toContainEqual({
+      type: 'shareText',
+      text: 'İstasyon nerede?',
+    });
   });
 
   it('speaks the translation in its language', async () => {
     await pressControl('Listen');
 
-    expect(app.events).toContainEqual({ type: 'speakText', text: 'İstasyon nerede?', language: 'tr', rate: 1 });
+    expect(app.events).toContainEqual({
+      type: 'speakText',
+      text: 'İstasyon nerede?',
+      language: 'tr',
+      rate: 1,
+    });
   });
 
   it('says when the phone has no voice for the language', async () => {
@@ -198,18 +272,40 @@ describe('result actions', () => {
 
     await pressControl('Listen');
 
-    expect(await screen.findByText(/This phone has no Turkish voice/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/This phone has no Turkish voice/),
+    ).toBeOnTheScreen();
   });
 
   it('saves a star', async () => {
     await pressControl('Add star');
 
-    expect(await app.adapters.database.execute('SELECT starred FROM translations')).toEqual([{ starred: 1 }]);
+    expect(
+      await app.adapters.database.execute('SELECT starred FROM translations'),
+    ).toEqual([{ starred: 1 }]);
+  });
+
+  it('saves an unsaved entry once when its star gets a double tap', async () => {
+    await app.setControls({ isStorageFull: true });
+    await translateText('Unsaved');
+    await screen.findByText(/wasn’t saved to History/);
+    await app.setControls({ isStorageFull: false });
+
+    await doublePressControl('Add star');
+    await advanceTime(100);
+
+    expect(
+      await app.adapters.database.execute(
+        "SELECT starred FROM translations WHERE sourceText = 'Unsaved'",
+      ),
+    ).toEqual([{ starred: 0 }]);
   });
 
   it('opens the large view', async () => {
     await pressControl('Show full screen');
 
-    expect(screen.getByRole('button', { name: 'Turn towards the other person' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Turn towards the other person' }),
+    ).toBeOnTheScreen();
   });
 });

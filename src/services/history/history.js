@@ -20,6 +20,22 @@ export function createHistory({ database, files, sharing, i18n, onChange }) {
     return row ? convertRow(row) : null;
   }
 
+  async function addEntry(entry) {
+    const searchText = foldText(`${entry.sourceText} ${entry.translatedText}`);
+    await database.execute(
+      ...createInsertStatement('translations', { ...entry, searchText }),
+    );
+    onChange();
+  }
+
+  async function setStarred(id, starred) {
+    await database.execute('UPDATE translations SET starred = ? WHERE id = ?', [
+      starred,
+      id,
+    ]);
+    onChange();
+  }
+
   /** Returns one record for a translation, and one for each turn of a saved conversation. */
   async function expandItem(item) {
     if (item.kind === 'entry') {
@@ -46,27 +62,21 @@ export function createHistory({ database, files, sharing, i18n, onChange }) {
 
   return {
     getEntry,
+    addEntry,
+    setStarred,
 
     /** Resolves to `{ items, nextCursor }`: the translations and saved conversations that match `filter`. */
     listItems: (filter = {}, cursor = null) =>
       selectItemPage(database, { filter, cursor, pageSize: LIST_PAGE_SIZE }),
 
-    async addEntry(entry) {
-      const searchText = foldText(
-        `${entry.sourceText} ${entry.translatedText}`,
-      );
-      await database.execute(
-        ...createInsertStatement('translations', { ...entry, searchText }),
-      );
-      onChange();
-    },
-
-    async setStarred(id, starred) {
-      await database.execute(
-        'UPDATE translations SET starred = ? WHERE id = ?',
-        [starred, id],
-      );
-      onChange();
+    /** Inverts the star of `entry`, or saves it with a star if it is not in History. */
+    async toggleStar(entry) {
+      const savedEntry = await getEntry(entry.id);
+      if (savedEntry) {
+        await setStarred(entry.id, !savedEntry.starred);
+      } else {
+        await addEntry({ ...entry, starred: true });
+      }
     },
 
     async deleteEntry(id) {
