@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../components/common';
 import { NotificationsDeniedBanner } from '../../components/NotificationsDeniedBanner';
 import { useServices } from '../../context/ServicesContext';
+import { useIsShort } from '../../hooks/useIsShort';
 import { usePermission } from '../../hooks/usePermission';
 import { NotificationPreview, NotificationStack } from './NotificationPreview';
-import { OnboardingStep } from './OnboardingStep';
-
-// Below this height `OnboardingStep` hides the illustration, but the sample notification alone still fits.
-const MIN_REGULAR_HEIGHT = 660;
+import { MIN_HEIGHT_FOR_ILLUSTRATION, OnboardingStep } from './OnboardingStep';
 
 export function NotificationsStepScreen() {
   const { t } = useTranslation();
   const { settings } = useServices();
   const { status, requestPermission } = usePermission('notifications');
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShort = useIsShort(MIN_HEIGHT_FOR_ILLUSTRATION);
   const isDenied = status === 'denied';
 
   function finishOnboarding({ notificationsOn }) {

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, Text } from '../../components/common';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme/tokens';
 
 const STEP_NUMBERS = [1, 2];
 // A shorter screen needs all of its height for the controls.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
+export const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 /** The layout of an onboarding step. `titleAccent` ends the title in the primary colour. */
 export function OnboardingStep({
@@ -21,7 +22,7 @@ export function OnboardingStep({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort(MIN_HEIGHT_FOR_ILLUSTRATION);
   return (
     <Screen
       footer={
@@ -46,7 +47,7 @@ export function OnboardingStep({
       }
     >
       <View aria-hidden style={styles.illustration}>
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && illustration}
+        {!isShort && illustration}
       </View>
       <Text role="heading" variant="display">
         {title}{' '}

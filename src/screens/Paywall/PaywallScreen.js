@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, Header, Screen, Text } from '../../components/common';
 import { DAILY_FREE_LIMITS } from '../../config/limits';
 import { useServices } from '../../context/ServicesContext';
 import { useIsPremium } from '../../hooks/useIsPremium';
+import { useIsShort } from '../../hooks/useIsShort';
 import { Benefits } from './Benefits';
 import { Hero } from './Hero';
 import { PlanList } from './PlanList';
@@ -29,8 +29,7 @@ export function PaywallScreen({ navigation, route }) {
 function Offer({ reason, onClose }) {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isShort = useIsShort(MIN_REGULAR_HEIGHT);
   const plansQuery = useQuery({
     queryKey: ['plans'],
     queryFn: () => billing.getPlans(),
