@@ -3,24 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/common';
 import { useLiraConversion } from '../../hooks/useLiraConversion';
 import { useStyles } from '../../hooks/useStyles';
-import { findLiraPrices } from '../../services/scan/rows';
 import { radii, spacing } from '../../theme/tokens';
 
 /** Returns the prices of `row` as texts such as `260 ₺ ≈ €7.36`. An amount without a conversion stays as printed. */
 export function usePriceTexts(row) {
   const convertLira = useLiraConversion();
-
-  function convertPrices({ text }) {
-    return findLiraPrices(text).flatMap(price => {
-      const convertedText = convertLira(price.amount);
-      return convertedText ? `${price.text} ≈ ${convertedText}` : [];
-    });
-  }
-
-  return [
-    ...convertPrices(row),
-    ...row.amountBlocks.map(block => convertPrices(block)[0] ?? block.text),
-  ];
+  return row.prices.map(({ text, liraAmount }) => {
+    const convertedText = liraAmount && convertLira(liraAmount);
+    return convertedText ? `${text} ≈ ${convertedText}` : text;
+  });
 }
 
 export function PriceBadges({ texts, style }) {

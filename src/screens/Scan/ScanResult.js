@@ -20,6 +20,7 @@ import { useIsShort } from '../../hooks/useIsShort';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { useTextActions } from '../../hooks/useTextActions';
 import { layOutLabels } from '../../services/scan/labels';
+import { addPrices } from '../../services/scan/prices';
 import { groupRows, joinBlockTexts } from '../../services/scan/rows';
 import { spacing } from '../../theme/tokens';
 import { DirectionPill } from './LanguagePills';
@@ -40,7 +41,10 @@ export function ScanResult({ initialScan, restartButton }) {
   const getLanguageName = useLanguageName();
   const { scan, reversal, reverseScan } = useReversibleScan(initialScan);
   const { blocks, ...direction } = scan.translation;
-  const rows = useMemo(() => groupRows(blocks), [blocks]);
+  const rows = useMemo(
+    () => addPrices(groupRows(blocks), direction.source),
+    [blocks, direction.source],
+  );
   const labels = useMemo(
     () => layOutLabels(blocks, scan.image),
     [blocks, scan.image],

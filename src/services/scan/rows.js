@@ -1,11 +1,6 @@
 import { foldText } from '../../utils/text';
-import { parseAmount } from '../tools/amounts';
 import { createProjection } from './geometry';
-
-const PRICE_LANGUAGE_TAG = 'tr-TR';
-// A space separates thousands only at the start of a text: `Menü 2 250 TL` costs 250 lira.
-const LIRA_PRICE_PATTERN =
-  /(?:₺|\bTL) ?\d+(?:[.,]\d+| \d{3}$)*|(?:^\d{1,3}(?: \d{3})+|\d+)(?:[.,]\d+)*(?:[.,]-)? ?(?:₺|TL\b|TRY\b|lira\b)(?!\d)/gi;
+import { isAmount } from './prices';
 
 /** Tells whether the translation of a block or a row differs from its original in more than case and accents. */
 export function isTranslated({ text, translatedText }) {
@@ -37,20 +32,6 @@ export function joinBlockTexts(blocks, field) {
       [row[field], ...row.amountBlocks.map(block => block.text)].join(' '),
     )
     .join('\n');
-}
-
-/** Returns the `{ text, amount }` of each price in `text` that is marked as lira. */
-export function findLiraPrices(text) {
-  return (text.match(LIRA_PRICE_PATTERN) ?? [])
-    .map(priceText => ({
-      text: priceText,
-      amount: parseAmount(priceText, PRICE_LANGUAGE_TAG),
-    }))
-    .filter(price => price.amount !== null);
-}
-
-function isAmount(text) {
-  return parseAmount(text, PRICE_LANGUAGE_TAG) !== null;
 }
 
 function isOnSameLine(itemBox, amountBox) {
