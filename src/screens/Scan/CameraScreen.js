@@ -1,6 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,16 +14,30 @@ import { useCameraAccess } from './useCameraAccess';
 import { useScan } from './useScan';
 import { Viewfinder } from './Viewfinder';
 
-export function CameraScreen() {
+export function CameraScreen({ navigation }) {
   const { t } = useTranslation();
   const session = useScan();
   const access = useCameraAccess();
   const [isFlashOn, setIsFlashOn] = useState(false);
+  const { resetScan } = session;
+  const hasScan = session.status !== 'idle' || session.error !== null;
   const restartButton = {
     icon: RotateCcw,
     label: t('scan.retake'),
-    onPress: session.resetScan,
+    onPress: resetScan,
   };
+
+  // Android's back button dispatches GO_BACK. The Close button and the swipe on iOS dispatch POP.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (hasScan && event.data.action.type === 'GO_BACK') {
+          event.preventDefault();
+          resetScan();
+        }
+      }),
+    [navigation, hasScan, resetScan],
+  );
 
   return (
     <ThemeProvider appearance="dark">
@@ -42,7 +56,7 @@ export function CameraScreen() {
               <ScanFailure
                 session={session}
                 restartLabel={t('scan.retake')}
-                onRestart={session.resetScan}
+                onRestart={resetScan}
               />
             ) : (
               <CameraUnavailable access={access} session={session} />

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -45,6 +46,30 @@ describe('the viewfinder', () => {
     expect(screen.getByText('2 left today')).toBeOnTheScreen();
   });
 
+  it('returns from a result on the back button of Android', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openCamera();
+    await pressControl('Take photo');
+    await screen.findByText('Copy all');
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(
+      screen.getByRole('button', { name: 'Take photo' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is skipped by the Close button of a result', async () => {
+    await openCamera();
+    await pressControl('Take photo');
+    await screen.findByText('Copy all');
+
+    await pressControl('Close');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
   it('captures with the flash once it is on', async () => {
     const { events } = await openCamera();
 
@@ -76,13 +101,20 @@ describe('the viewfinder', () => {
     });
   });
 
-  it('stops in the background and resumes', async () => {
+  it('stops in the background', async () => {
     const { setControls, getLastCameraEvent } = await openCamera();
 
     await setControls({ isForeground: false });
+
     expect(getLastCameraEvent().type).toBe('cameraStop');
+  });
+
+  it('resumes in the foreground', async () => {
+    const { setControls, getLastCameraEvent } = await openCamera();
+    await setControls({ isForeground: false });
 
     await setControls({ isForeground: true });
+
     expect(getLastCameraEvent().type).toBe('cameraStart');
   });
 

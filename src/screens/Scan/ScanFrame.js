@@ -34,7 +34,8 @@ export function TopBar({ languageControl, action }) {
         color="text"
         size={24}
         label={t('common.close')}
-        onPress={() => navigation.goBack()}
+        // Not `goBack`, which returns from a result to the viewfinder.
+        onPress={() => navigation.pop()}
       />
       {languageControl}
       <View style={styles.action}>{action}</View>
