@@ -1,5 +1,8 @@
+const TIME_SLICE_MS = 16;
+
 let library;
 let lastOperation = Promise.resolve();
+let lastYieldTime = 0;
 
 /** The real ONNX Runtime, compiled to WebAssembly, reading its models from the fake `files`. */
 export function createFakeOnnxRuntime({ files }) {
@@ -14,7 +17,10 @@ export function createFakeOnnxRuntime({ files }) {
       );
       return {
         inputMetadata: session.inputMetadata,
-        run: inputs => runExclusively(() => session.run(inputs)),
+        async run(inputs) {
+          await yieldToEventLoop();
+          return runExclusively(() => session.run(inputs));
+        },
         release: () => runExclusively(() => session.release()),
       };
     },
@@ -51,4 +57,12 @@ async function loadLibraryInBrowser() {
 function runExclusively(operation) {
   lastOperation = lastOperation.then(operation, operation);
   return lastOperation;
+}
+
+/** The phone's runtime has its own thread. WebAssembly shares the interface's, so it yields once per time slice. */
+async function yieldToEventLoop() {
+  if (Date.now() - lastYieldTime >= TIME_SLICE_MS) {
+    await new Promise(resolve => setTimeout(resolve, 0));
+    lastYieldTime = Date.now();
+  }
 }

@@ -1,15 +1,17 @@
+import { throwIfCancelled } from '../../utils/cancellation';
+
 // An output has at most `source length * MAX_LENGTH_FACTOR + MAX_LENGTH_MARGIN` tokens, as on the server.
 const MAX_LENGTH_FACTOR = 3;
 const MAX_LENGTH_MARGIN = 8;
 
 /**
  * Returns the target token IDs of one sentence, without the end token.
- * `beforeStep` is awaited before each run of a graph, and stops decoding by throwing.
+ * The graphs run outside the JavaScript thread, and `signal` is checked before each run.
  */
 export async function decodeGreedily(
   { createTensor, encoder, decoder, endId },
   sourceIds,
-  beforeStep,
+  signal,
 ) {
   const sourceShape = [1, sourceIds.length];
   const sourceMask = createTensor(
@@ -17,7 +19,7 @@ export async function decodeGreedily(
     Array(sourceIds.length).fill(1),
     sourceShape,
   );
-  await beforeStep();
+  throwIfCancelled(signal);
   const memory = await encoder.run({
     source_ids: createTensor('int32', sourceIds, sourceShape),
     source_mask: sourceMask,
@@ -39,7 +41,7 @@ export async function decodeGreedily(
   const lengthLimit = sourceIds.length * MAX_LENGTH_FACTOR + MAX_LENGTH_MARGIN;
   const targetIds = [];
   while (targetIds.length < lengthLimit) {
-    await beforeStep();
+    throwIfCancelled(signal);
     inputs.position = createTensor('float32', [targetIds.length], [1]);
     const outputs = await decoder.run(inputs);
     const [tokenId] = outputs.next_ids.data;

@@ -11,7 +11,7 @@ test('stops at the length limit when the model never selects the end token', asy
     endId: 0,
   };
 
-  const targetIds = await decodeGreedily(network, [5, 0], () => {});
+  const targetIds = await decodeGreedily(network, [5, 0]);
 
   expect(targetIds).toHaveLength(14);
 });
