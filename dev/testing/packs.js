@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { strToU8, zipSync } from 'fflate';
 
 import { createTestDevice, startServices } from './createTestDevice';
+import { readDeviceFiles } from './models';
 
 /**
  * Returns a pack as `GET /packs` lists it, with the bytes of its `archive`.
@@ -33,6 +35,27 @@ export function createTestPack(
     archive,
     ...fields,
   };
+}
+
+/** Returns a pack with the real models of `directions`. */
+export function createRealPack(langPair, directions, extraFiles) {
+  const entries = directions.flatMap(direction =>
+    Object.entries(readDeviceFiles(direction)).map(([name, bytes]) => [
+      `${direction}/${name}`,
+      bytes,
+    ]),
+  );
+  return createTestPack(langPair, {
+    files: { ...Object.fromEntries(entries), ...extraFiles },
+  });
+}
+
+export function createRealBasePack() {
+  return createRealPack('tr-en', ['en-tr', 'tr-en'], {
+    'turkish_diacritics.json': new Uint8Array(
+      readFileSync('server/lisan/data/turkish_diacritics.json'),
+    ),
+  });
 }
 
 function createPlaceholderFiles(langPair, version) {

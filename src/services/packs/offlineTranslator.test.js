@@ -1,10 +1,10 @@
-import { readFileSync } from 'node:fs';
-
+import { describeWithModels } from '../../../dev/testing/models';
 import {
-  describeWithModels,
-  readDeviceFiles,
-} from '../../../dev/testing/models';
-import { createTestPack, startPackServices } from '../../../dev/testing/packs';
+  createRealBasePack,
+  createRealPack,
+  createTestPack,
+  startPackServices,
+} from '../../../dev/testing/packs';
 
 const ENGLISH_REQUEST = {
   text: 'My brother bought a red bicycle.',
@@ -140,27 +140,11 @@ describe('without a usable model', () => {
   });
 });
 
-function createRealPack(langPair, directions, extraFiles) {
-  const entries = directions.flatMap(direction =>
-    Object.entries(readDeviceFiles(direction)).map(([name, bytes]) => [
-      `${direction}/${name}`,
-      bytes,
-    ]),
-  );
-  return createTestPack(langPair, {
-    files: { ...Object.fromEntries(entries), ...extraFiles },
-  });
-}
-
 describeWithModels(['en-tr', 'tr-en'], 'with the real base pack', () => {
   let basePack, translator;
 
   beforeAll(() => {
-    basePack = createRealPack('tr-en', ['en-tr', 'tr-en'], {
-      'turkish_diacritics.json': new Uint8Array(
-        readFileSync('server/lisan/data/turkish_diacritics.json'),
-      ),
-    });
+    basePack = createRealBasePack();
   });
 
   beforeEach(async () => {
