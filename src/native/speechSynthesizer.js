@@ -20,7 +20,17 @@ const CHUNK_PATTERNS = [
 ];
 
 export function createSpeechSynthesizer() {
+  // Listing the system's hundreds of voices would delay every reading. A missing voice is looked up again.
+  const voiceOptionsByLanguage = {};
   let currentReading = null;
+
+  async function loadVoiceOptions(language) {
+    voiceOptionsByLanguage[language] ??= selectVoiceOptions(
+      await getAvailableVoicesAsync(),
+      language,
+    );
+    return voiceOptionsByLanguage[language];
+  }
 
   async function stopSpeaking() {
     if (currentReading) {
@@ -34,15 +44,18 @@ export function createSpeechSynthesizer() {
   async function readText({ text, language, rate }, reading) {
     const stopping = stopSpeaking();
     currentReading = reading;
-    const [voices] = await Promise.all([getAvailableVoicesAsync(), stopping]);
-    const options = { ...selectVoiceOptions(voices, language), rate };
+    const [voiceOptions] = await Promise.all([
+      loadVoiceOptions(language),
+      stopping,
+    ]);
     for (const chunk of splitText(text)) {
       if (currentReading !== reading) {
         return;
       }
       await new Promise((resolve, reject) =>
         speak(chunk, {
-          ...options,
+          ...voiceOptions,
+          rate,
           onDone: resolve,
           onStopped: reading.resolve,
           // The patched Android module reports a listed voice whose data is missing.

@@ -45,6 +45,25 @@ it('passes the bare language code, the voice and the rate on Android', async () 
   });
 });
 
+it('lists the voices once for two readings in one language', async () => {
+  const synthesizer = createSynthesizer();
+
+  await synthesizer.speakText(GREETING);
+  await synthesizer.speakText(GREETING);
+
+  expect(getAvailableVoicesAsync).toHaveBeenCalledTimes(1);
+});
+
+it('finds a voice that was installed after a failed reading', async () => {
+  const synthesizer = createSynthesizer({ voices: [] });
+  await Promise.allSettled([synthesizer.speakText(GREETING)]);
+  getAvailableVoicesAsync.mockResolvedValue([TURKISH_VOICE]);
+
+  await synthesizer.speakText(GREETING);
+
+  expect(getSpokenTexts()).toEqual(['Merhaba']);
+});
+
 it('lets iOS select its default voice for the locale', async () => {
   await createSynthesizer({ platform: 'ios' }).speakText(GREETING);
 
