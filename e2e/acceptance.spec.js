@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { expect, test } from './support/fixtures';
+import { requireModels } from './support/models';
 import { swipeLeft } from './support/swipe';
 
 const QUESTION = 'Where is the station?';
@@ -23,6 +24,7 @@ test('check 1: Fresh install', async ({ phone }) => {
 });
 
 test('check 2: Text translation online', async ({ phone, page }) => {
+  await requireModels('tr');
   await phone.launchApp();
 
   await phone.translateText(QUESTION);
@@ -90,6 +92,7 @@ test('check 6: Free quota', async ({ phone, page }) => {
 });
 
 test('check 7: Offline pack', async ({ phone, page }) => {
+  await requireModels('tr');
   await phone.launchApp({
     controls: { subscription: 'active' },
     settings: { sourceLang: 'en', targetLang: 'tr' },
@@ -161,6 +164,7 @@ test('check 10: Units', async ({ phone }) => {
 });
 
 test('check 11: History delete', async ({ phone, page }) => {
+  await requireModels('tr');
   await phone.launchApp();
   await phone.translateText(QUESTION);
   await phone.getControl('Copy').waitFor();
@@ -176,6 +180,7 @@ test('check 11: History delete', async ({ phone, page }) => {
 });
 
 test('check 12: Restore purchases', async ({ phone }) => {
+  await requireModels('tr');
   await launchWithoutQuota(phone, { subscription: 'purchased' });
 
   await phone.pressControl('Upgrade');

@@ -1,9 +1,11 @@
 import { expect, test } from './support/fixtures';
+import { requireModels } from './support/models';
 import { swipeLeft } from './support/swipe';
 
 const QUESTION = 'Where is the station?';
 
 test.beforeEach(async ({ phone }) => {
+  await requireModels('tr');
   await phone.launchApp();
   await phone.translateText(QUESTION);
   await phone.getControl('Copy').waitFor();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { requireModels } from './support/models';
 
 const ENGLISH_SENTENCE = 'My brother bought a red bicycle.';
 const TURKISH_SENTENCE = 'Kardeşim kırmızı bisiklet aldı.';
@@ -25,7 +26,10 @@ async function restartOffline(phone) {
   await phone.restartApp();
 }
 
+test.beforeEach(() => requireModels('tr'));
+
 test('translates Swedish offline through the base pack', async ({ phone }) => {
+  await requireModels('sv');
   await installPack(phone, 'Swedish', 'sv');
   await restartOffline(phone);
 

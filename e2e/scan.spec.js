@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { requireModels } from './support/models';
 
 async function scanMenu(phone, options) {
   await phone.launchApp(options);
@@ -30,6 +31,7 @@ test('a swapped scan leaves one History entry with a thumbnail', async ({
   phone,
   page,
 }) => {
+  await requireModels('tr');
   await scanMenu(phone);
 
   await phone.pressControl('Turkish to English. Swap direction');
@@ -72,6 +74,7 @@ test('a pinch enlarges the labels with the photo', async ({ phone, page }) => {
 });
 
 test('a file from disk is translated', async ({ phone, page }) => {
+  await requireModels('tr');
   await phone.launchApp();
   await phone.openScreen('Photo');
 

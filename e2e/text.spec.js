@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures';
+import { requireModels } from './support/models';
 
 test('translates a sentence that is in no phrasebook', async ({ phone }) => {
+  await requireModels('tr');
   await phone.launchApp();
 
   await phone.translateText(

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { requireModels } from './support/models';
 import { getReadings, holdMicrophone, speakSentence } from './support/speech';
 
 const TURNS = [
@@ -11,6 +12,8 @@ const TURNS = [
   { language: 'en', text: 'How much is a ticket?', expected: /bilet/i },
   { language: 'tr', text: 'Bugün ücretsiz.', expected: /free/i },
 ];
+
+test.beforeEach(() => requireModels('tr'));
 
 test('shows and reads the translation of a spoken sentence', async ({
   phone,
