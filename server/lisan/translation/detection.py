@@ -18,7 +18,9 @@ _DEFAULT_PRIORS = {code: POPULAR_LANGUAGE_PRIOR if language.is_popular else 0 fo
 
 def detect_language(text: str, source: str, target: str) -> str:
     """Return the most probable language of `text`, or `source` if there is no evidence."""
-    evidence = LanguageEvidence(text)
+    # N-grams attribute a mixture of scripts to a language whose corpus mixes them, such as Serbian. But if the
+    # pair has two scripts, one word can be the only evidence for a selected language: "Где duty free?".
+    evidence = LanguageEvidence(text, ignore_minority_script=LANGUAGES[source].script == LANGUAGES[target].script)
     source_prior = VALID_SOURCE_PRIOR if evidence.has_only_common_words(source) else SOURCE_PRIOR
     priors = _DEFAULT_PRIORS | {ENGLISH: ENGLISH_PRIOR, target: TARGET_PRIOR, source: source_prior}
     best_language = source

@@ -13,7 +13,7 @@ from py3langid.langid import MODEL_FILE, LanguageIdentifier
 from lisan.languages import LANGUAGES, TURKISH
 from lisan.text.glossary import find_glossary_entry
 from lisan.text.phrasebook import translate_phrase
-from lisan.translation.text_sample import extract_sample
+from lisan.translation.text_sample import extract_sample, remove_minority_script
 from lisan.translation.word_frequencies import load_word_frequencies
 
 NGRAM_WEIGHT = 0.5
@@ -39,11 +39,15 @@ _CHINESE_ENCODINGS = {"zh-Hans": "gb2312", "zh-Hant": "big5"}
 
 
 class LanguageEvidence:
-    def __init__(self, text: str) -> None:
+    def __init__(self, text: str, *, ignore_minority_script: bool = False) -> None:
         self._text = text.strip()
         self._sample = extract_sample(text)
-        self._words = self._sample.casefold().split()
-        self._ngram_scores = _compute_ngram_scores(self._sample)
+        if ignore_minority_script:
+            self._sample = remove_minority_script(self._sample)
+        # A repeated word is no further evidence.
+        distinct_words = dict.fromkeys(self._sample.split())
+        self._words = [word.casefold() for word in distinct_words]
+        self._ngram_scores = _compute_ngram_scores(" ".join(distinct_words))
         self.glossary_entry = find_glossary_entry(self._sample)
 
     def rank_languages(self) -> list[str]:

@@ -23,7 +23,7 @@ NON_LATIN_WORD_WEIGHT = 2
 
 
 def extract_sample(text: str) -> str:
-    """Return the words of `text` in lower case, without names, addresses, numbers, units and a minority script."""
+    """Return the words of `text` in lower case, without names, addresses, numbers and units."""
     text = unicodedata.normalize("NFC", text).replace("’", "'")
     text = _UNIT_SYMBOL.sub(" ", _URL_OR_EMAIL_ADDRESS.sub(" ", text))
     if _SENTENCE_CASE_MARKER.search(text):
@@ -31,10 +31,11 @@ def extract_sample(text: str) -> str:
         text = _MID_SENTENCE_NAME.sub("", text)
     if text.isupper() and _TURKISH_ONLY_CAPITAL.search(text):
         text = to_turkish_lower_case(text)
-    return " ".join(_WORD.findall(_remove_minority_script(text).replace("İ", "i").lower()))
+    return " ".join(_WORD.findall(text.replace("İ", "i").lower()))
 
 
-def _remove_minority_script(text: str) -> str:
-    """N-grams attribute any mixture of scripts to a language whose corpus mixes them, such as Serbian."""
-    is_latin = len(_LATIN_WORD.findall(text)) >= len(_NON_LATIN_WORD.findall(text)) * NON_LATIN_WORD_WEIGHT
-    return (_NON_LATIN_WORD if is_latin else _LATIN_WORD).sub(" ", text)
+def remove_minority_script(sample: str) -> str:
+    """Return either the Latin words of `sample` or its other words."""
+    is_latin = len(_LATIN_WORD.findall(sample)) >= len(_NON_LATIN_WORD.findall(sample)) * NON_LATIN_WORD_WEIGHT
+    minority_word = _NON_LATIN_WORD if is_latin else _LATIN_WORD
+    return " ".join(_WORD.findall(minority_word.sub(" ", sample)))

@@ -37,6 +37,14 @@ def test_turkish_without_its_letters_is_turkish(text):
     assert detect_in_both_directions(text) == {"tr"}
 
 
+def test_repetition_does_not_change_the_language_of_a_word():
+    assert detect_in_both_directions("No! " * 50) == {"en"}
+
+
+def test_one_word_in_the_script_of_a_selected_language_outweighs_loanwords():
+    assert detect_in_both_directions("Где duty free?", "ru") == {"ru"}
+
+
 def test_decomposed_letters_count_as_composed():
     assert detect_in_both_directions(unicodedata.normalize("NFD", "üç")) == {"tr"}
 
