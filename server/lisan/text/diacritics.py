@@ -1,6 +1,6 @@
 """Restoration of the letters ç, ğ, ı, ö, ş and ü in Turkish that was typed without them."""
 
-from bisect import bisect_left, bisect_right
+from bisect import bisect_left
 from functools import cache, cached_property
 from itertools import takewhile
 from typing import Literal
@@ -37,13 +37,18 @@ def load_diacritics_data() -> DiacriticsData:
 
 def restore_diacritics(sentence: str) -> str:
     """Return `sentence` with its Turkish letters. Each letter keeps its case."""
+    # In edited text, an unlisted word is a rare word and not a misspelling.
+    if get_pattern("editedTurkish").match(sentence):
+        return sentence
     has_turkish_letters = not TURKISH_LETTERS.isdisjoint(sentence)
 
     def restore_word(match: regex.Match[str]) -> str:
         word, next_word = match[0], match[1] or ""
         is_name = match.start() > 0 and word.istitle()
         spelling = _correct_word(word, is_name) if has_turkish_letters else _restore_word(word, next_word, is_name)
-        return _copy_case(word, spelling) if spelling and not is_acronym(word, TURKISH) else word
+        if not spelling or spelling == word or is_acronym(word, TURKISH):
+            return word
+        return spelling if word.islower() else _copy_case(word, spelling)
 
     restored = get_pattern("turkishWord").sub(restore_word, sentence)
     if has_turkish_letters:
@@ -55,8 +60,10 @@ def _list_spellings(word: str) -> list[str]:
     """Return the valid lower-case spellings that `word` can stand for, the default first."""
     data = load_diacritics_data()
     key = fold_text(word)
-    spellings = data.words[bisect_left(data.folded_words, key) : bisect_right(data.folded_words, key)]
-    return [spelling for spelling in spellings if spelling == word or is_spelling_of(word, spelling)]
+    start = end = bisect_left(data.folded_words, key)
+    while data.folded_words[end : end + 1] == [key]:
+        end += 1
+    return [spelling for spelling in data.words[start:end] if is_spelling_of(word, spelling)]
 
 
 def _correct_word(word: str, is_name: bool) -> str | None:
@@ -82,7 +89,10 @@ def _infer_spelling(key: str) -> str | None:
     index = bisect_left(data.folded_words, key)
     neighbors = data.words[max(index - 1, 0) : index + 1]
     stem = max((_get_shared_stem(word, key) for word in neighbors), key=len)
-    return _append_suffix(stem, key[len(stem) :]) if len(stem) >= MIN_STEM_LENGTH else None
+    if len(stem) < MIN_STEM_LENGTH:
+        return None
+    spelling = _append_suffix(stem, key[len(stem) :])
+    return None if get_pattern("disharmony").search(spelling) else spelling
 
 
 def _get_shared_stem(word: str, key: str) -> str:

@@ -33,10 +33,10 @@ def find_glossary_entry(text: str) -> GlossaryEntry | None:
     return matches[0] if matches else None
 
 
-def find_dish_by_english_name(text: str) -> GlossaryEntry | None:
-    """Return the only dish whose English name is `text`."""
-    dishes = _index_english_dish_names().get(create_match_key(text), [])
-    return dishes[0] if len(dishes) == 1 else None
+def find_entry_by_english(text: str) -> GlossaryEntry | None:
+    """Return the only entry whose English is `text`."""
+    entries = _index_english_texts().get(create_match_key(text), [])
+    return entries[0] if len(entries) == 1 else None
 
 
 @cache
@@ -57,11 +57,10 @@ def _index_turkish_spellings() -> dict[str, list[tuple[str, GlossaryEntry]]]:
 
 
 @cache
-def _index_english_dish_names() -> dict[str, list[GlossaryEntry]]:
+def _index_english_texts() -> dict[str, list[GlossaryEntry]]:
     index = defaultdict(list)
     for entry in load_glossary():
-        if entry.description:
-            index[create_match_key(entry.english)].append(entry)
+        index[create_match_key(entry.english)].append(entry)
     return index
 
 

@@ -1,24 +1,17 @@
 """English names for a glossary entry with its modifiers, such as "Ev yapımı kaşarlı köfte"."""
 
-from collections.abc import Iterator
-from typing import NamedTuple
+from collections.abc import Callable
+from functools import reduce
+from itertools import permutations
 
 from lisan.languages import ENGLISH
 from lisan.text.casing import capitalize_first, lower_english_initial
 from lisan.text.glossary import GlossaryEntry, find_glossary_entry
-from lisan.text.rules import get_pattern
+from lisan.text.rules import RULES, get_pattern
 from lisan.text.segment import Segment
 
 MAX_TERM_WORD_COUNT = 4
 MAX_ITEM_WORD_COUNT = 8
-
-
-class Term(NamedTuple):
-    """A glossary entry, and its span in a text."""
-
-    entry: GlossaryEntry
-    start: int
-    end: int
 
 
 def translate_item(text: str) -> list[Segment] | None:
@@ -34,22 +27,12 @@ def translate_item(text: str) -> list[Segment] | None:
     return [Segment(prefix + name + suffix)] if name else None
 
 
-def find_terms(text: str) -> Iterator[Term]:
-    """Yield the glossary entries in `text` from left to right, the longest at each word."""
-    for run in get_pattern("wordRun").finditer(text):
-        words = run[0].split(" ")
-        start = run.start()
-        while words:
-            entry, word_count = _find_leading_entry(words)
-            end = start + len(" ".join(words[:word_count]))
-            if entry:
-                yield Term(entry, start, end)
-            words, start = words[word_count:], end + 1
-
-
-def _find_leading_entry(words: list[str]) -> tuple[GlossaryEntry | None, int]:
+def find_leading_entry(
+    words: list[str], find_entry: Callable[[str], GlossaryEntry | None]
+) -> tuple[GlossaryEntry | None, int]:
+    """Return the longest entry at the start of `words`, and the number of words to advance by."""
     for word_count in range(min(MAX_TERM_WORD_COUNT, len(words)), 0, -1):
-        if entry := find_glossary_entry(" ".join(words[:word_count])):
+        if entry := find_entry(" ".join(words[:word_count])):
             return entry, word_count
     return None, 1
 
@@ -60,7 +43,7 @@ def _compose_name(text: str, is_sentence: bool) -> str | None:
         return None
     names = []
     while words:
-        entry, word_count = _find_leading_entry(words)
+        entry, word_count = find_leading_entry(words, find_glossary_entry)
         if not entry:
             return None
         names.append(lower_english_initial(entry.english))
@@ -68,11 +51,25 @@ def _compose_name(text: str, is_sentence: bool) -> str | None:
     adjectives = [name for name in names if get_pattern("englishAdjective").match(name)]
     complements = [name for name in names if get_pattern("englishComplement").match(name)]
     nouns = [name for name in names if name not in adjectives + complements]
+    if len(nouns) == 2 and not is_sentence:
+        nouns = _merge_container(nouns)
     # In a sentence, a modifier after the noun is its predicate: "Çorba tuzlu." means that the soup is salty.
     if len(nouns) != 1 or (is_sentence and nouns[0] != names[-1]):
         return None
     name = " ".join([adjective for adjective in adjectives if not nouns[0].startswith(adjective)] + nouns)
-    for complement in complements:
-        continues_list = complement.startswith("with ") and " with " in name
-        name += " " + (complement.replace("with", "and", 1) if continues_list else complement)
-    return capitalize_first(name, ENGLISH)
+    return capitalize_first(reduce(_append_complement, complements, name), ENGLISH)
+
+
+def _merge_container(nouns: list[str]) -> list[str]:
+    """Merge two nouns if one is a container: "plate" and "meatballs" become "plate of meatballs"."""
+    for container, content in permutations(nouns, 2):
+        if template := RULES.container_names.get(container):
+            return [template.replace("CONTENT", content)]
+    return nouns
+
+
+def _append_complement(name: str, complement: str) -> str:
+    if name.endswith(complement):
+        return name
+    continues_list = complement.startswith("with ") and " with " in name
+    return f"{name} {complement.replace('with', 'and', 1) if continues_list else complement}"

@@ -3,8 +3,9 @@
 from lisan.languages import ENGLISH, TURKISH
 from lisan.text.casing import capitalize_first, lower_english_initial
 from lisan.text.menu_items import translate_item
-from lisan.text.rules import RULES, get_pattern
+from lisan.text.rules import RULES, compile_pattern, get_pattern
 from lisan.text.segment import Segment, create_segments, expand_pending, list_pending_texts, split_at_matches
+from lisan.text.sentences import is_question
 from lisan.text.spelling import fold_text
 
 MAX_LINE_LENGTH = 200
@@ -34,10 +35,25 @@ def _is_prose(fields: list[Segment], segments: list[Segment]) -> bool:
 
 
 def _translate_field(field: str) -> list[Segment] | None:
+    is_prose = get_pattern("proseField").match(field)
+    segments = (None if is_prose else _translate_items(field)) or _translate_clauses(field)
+    return _capitalize_segments(segments) if segments and not field[0].islower() else segments
+
+
+def _translate_items(field: str) -> list[Segment] | None:
     if get_pattern("indivisibleToken").search(field):
         return None
-    segments = _translate_quantified_item(field) or _translate_list(field) or _translate_set_expression(field)
-    return _capitalize_segments(segments) if segments and not field[0].islower() else segments
+    return _translate_quantified_item(field) or _translate_list_statement(field) or _translate_list(field)
+
+
+def _translate_list_statement(field: str) -> list[Segment] | None:
+    """Translate a fixed wording around known items: "Eser miktarda fındık ve susam içerebilir"."""
+    for pattern, english in RULES.list_statements.items():
+        if statement := compile_pattern(pattern).match(fold_text(field)):
+            items = _translate_list(field[slice(*statement.span(2))])
+            if items and not list_pending_texts(items):
+                return [Segment(english.replace("CONTENT", "".join(item.text for item in items)) + statement[3])]
+    return None
 
 
 def _translate_list(field: str) -> list[Segment] | None:
@@ -68,14 +84,14 @@ def _translate_quantified_item(item: str) -> list[Segment] | None:
     return None
 
 
-def _translate_set_expression(sentence: str) -> list[Segment] | None:
-    """Translate a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?"."""
-    separator = get_pattern("setExpressionBoundary").search(fold_text(sentence))
+def _translate_clauses(sentence: str) -> list[Segment] | None:
+    """Separate a set expression, or clauses without punctuation, of which the model would translate only one."""
+    separator = get_pattern("clauseBoundary").search(fold_text(sentence))
     if not separator:
         return None
     head, tail = sentence[: separator.start()], sentence[separator.end() :]
-    punctuation, tail = (". ", capitalize_first(tail, TURKISH)) if " " in tail else (", ", tail)
-    return expand_pending([*create_segments(head), Segment(punctuation), *create_segments(tail)], _translate_field)
+    head += "? " if is_question(head, TURKISH) else ". "
+    return expand_pending(create_segments(head) + create_segments(capitalize_first(tail, TURKISH)), _translate_field)
 
 
 def _translate_part(part: str) -> list[Segment] | None:

@@ -3,13 +3,14 @@
 from collections.abc import Callable, Iterable, Sequence
 from typing import NamedTuple
 
-from lisan.languages import TURKISH
+from lisan.languages import LANGUAGES, TURKISH
 from lisan.text.casing import capitalize_first, recase_sentence
-from lisan.text.cleanup import remove_added_dashes, remove_loops
+from lisan.text.cleanup import remove_added_dashes, remove_added_labels, remove_loops
 from lisan.text.diacritics import restore_diacritics
+from lisan.text.names import mask_dish_names, mask_turkish_names
 from lisan.text.placeholders import Placeholders
-from lisan.text.rewrites import apply_rewrites, mask_dish_names
-from lisan.text.rules import RULES, get_pattern, has_letters
+from lisan.text.rewrites import apply_rewrites, convert_number_words
+from lisan.text.rules import RULES, get_pattern
 from lisan.text.sentences import is_question
 
 SentenceTranslator = Callable[[Sequence[str], str, str], list[str]]
@@ -19,7 +20,7 @@ class ModelInput(NamedTuple):
     sentence: str
     masked: str
     revealed: str
-    """`masked`, with its prices, codes and phone numbers readable."""
+    """`masked`, with its numbers, codes and place names readable."""
     placeholders: Placeholders
 
 
@@ -29,15 +30,16 @@ def translate_with_model(
     """Return the translation of each sentence. One whose revealed token was altered is retried fully masked."""
 
     def run_model(texts: Iterable[str]) -> dict[str, str]:
-        outputs = {text: text for text in texts}
-        if pending := [text for text in outputs if has_letters(get_pattern("protectedToken").sub("", text))]:
-            for text, output in zip(pending, translate_sentences(pending, source, target), strict=True):
-                outputs[text] = _clean_output(output, text, target)
-        return outputs
+        pending = list(dict.fromkeys(texts))
+        outputs = translate_sentences(pending, source, target) if pending else []
+        return {text: _clean_output(output, text, target) for text, output in zip(pending, outputs, strict=True)}
 
     inputs = [_prepare_input(sentence, source, target) for sentence in dict.fromkeys(sentences)]
-    outputs = run_model(item.revealed for item in inputs)
-    failures = [item for item in inputs if not item.placeholders.has_revealed_tokens(outputs[item.revealed])]
+    outputs = {item.revealed: item.revealed for item in inputs}
+    outputs |= run_model(item.revealed for item in inputs if get_pattern("unmaskedWord").search(item.masked))
+    failures = [
+        item for item in inputs if not item.placeholders.has_revealed_tokens(outputs[item.revealed], item.revealed)
+    ]
     retries = run_model(item.masked for item in failures)
     translations = {}
     for item in inputs:
@@ -51,21 +53,28 @@ def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
     placeholders = Placeholders()
     masked = placeholders.mask_tokens(sentence, source)
     if source == TURKISH:
-        masked = mask_dish_names(recase_sentence(restore_diacritics(masked), source), placeholders)
+        masked = recase_sentence(restore_diacritics(masked), source)
+        masked = mask_dish_names(convert_number_words(masked), placeholders)
     else:
         masked = recase_sentence(masked, source)
-    masked = apply_rewrites(masked, RULES.input_rewrites.get(f"{source}-{target}", []), placeholders)
-    if get_pattern("unpunctuatedEnding").search(masked) and is_question(masked, source):
+    if LANGUAGES[target].script == "Latn":
+        masked = mask_turkish_names(masked, target, placeholders)
+    rewritten = apply_rewrites(masked, RULES.input_rewrites.get(f"{source}-{target}", []), placeholders)
+    masked = capitalize_first(rewritten, source) if masked[0].isupper() else rewritten
+    if masked[-1].isalnum() and not get_pattern("questionMark").search(masked) and is_question(masked, source):
         masked += "?"
     return ModelInput(sentence, masked, placeholders.reveal_tokens(masked), placeholders)
 
 
 def _clean_output(output: str, model_input: str, target: str) -> str:
-    return remove_loops(remove_added_dashes(output, model_input, target), model_input).strip() or model_input
+    output = remove_added_labels(remove_added_dashes(output, model_input, target), model_input)
+    return remove_loops(output, model_input).strip() or model_input
 
 
 def _finish_output(output: str, item: ModelInput, source: str, target: str, is_revealed: bool) -> str:
     restored = item.placeholders.restore_values(output, target, is_revealed)
     restored = apply_rewrites(restored, RULES.output_rewrites.get(f"{source}-{target}", []), item.placeholders)
-    needs_capital = item.sentence[0].isupper() and not get_pattern("protectedToken").match(restored)
-    return capitalize_first(restored, target) if needs_capital else restored
+    needs_capital = item.sentence[0].isupper() and restored[:1].islower()
+    if needs_capital and not get_pattern("protectedToken").match(restored):
+        return capitalize_first(restored, target)
+    return restored

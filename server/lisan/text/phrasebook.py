@@ -5,8 +5,9 @@ from functools import cache
 from pydantic import Field, TypeAdapter
 
 from lisan.data_files import PACKAGE_DATA_DIRECTORY
+from lisan.languages import ENGLISH, TURKISH
 from lisan.schemas import CamelCaseModel
-from lisan.text.rules import get_pattern
+from lisan.text.rules import RULES, get_pattern
 from lisan.text.sentences import is_question
 from lisan.text.spelling import fold_case, is_spelling_of
 
@@ -46,6 +47,9 @@ def _create_phrase_key(text: str, language: str) -> str:
 @cache
 def _index_phrases(language: str) -> dict[str, tuple[str, Phrase]]:
     phrases = [phrase for phrase in load_phrases() if language in phrase.text]
+    if language == ENGLISH:
+        pairs = RULES.english_phrases.items()
+        phrases += [Phrase(id=english, text={ENGLISH: english, TURKISH: turkish}) for english, turkish in pairs]
     variants = [(variant, phrase) for phrase in phrases for variant in phrase.variants.get(language, [])]
     # A phrase's own text comes last, so it replaces an equal variant of another phrase.
     spellings = variants + [(phrase.text[language], phrase) for phrase in phrases]

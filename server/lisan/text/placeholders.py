@@ -1,7 +1,5 @@
 """Placeholders for the parts of a sentence that a model must not alter. The models copy `Z1`, `Z2`, … reliably."""
 
-from collections import Counter
-
 import regex
 
 from lisan.languages import ENGLISH, TURKISH
@@ -24,35 +22,46 @@ class Placeholders:
         self._values[placeholder] = value
         return placeholder
 
+    def add_token(self, token: str) -> str:
+        """Like `add_value`, for a token that `reveal_tokens` shows to the model."""
+        placeholder = self.add_value(token)
+        self._tokens[placeholder] = token
+        return placeholder
+
     def mask_tokens(self, sentence: str, language: str) -> str:
-        """Replace the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`."""
+        """Replace the addresses, phone numbers, codes, passwords, prices, dates and emoji of `sentence`."""
+        if not get_pattern("protectedTokenHint").search(sentence):
+            return sentence
 
         def mask_token(token: regex.Match[str]) -> str:
             neighbors = (sentence[max(token.start() - 1, 0) : token.start()], sentence[token.end() : token.end() + 1])
             left_space, right_space = (
                 " " if get_pattern("attachedCharacter").match(text) else "" for text in neighbors
             )
-            return left_space + self.add_value(token[0]) + right_space
+            add_placeholder = self.add_token if get_pattern("readableToken").match(token[0]) else self.add_value
+            return left_space + add_placeholder(token[0]) + right_space
 
         # The English and Turkish models drop words in other scripts.
         pattern_name = "protectedTokenOrForeignText" if language in (ENGLISH, TURKISH) else "protectedToken"
-        masked = get_pattern(pattern_name).sub(mask_token, sentence)
-        self._tokens = {key: value for key, value in self._values.items() if get_pattern("readableToken").match(value)}
-        return masked
+        return get_pattern(pattern_name).sub(mask_token, sentence)
 
     def reveal_tokens(self, masked: str) -> str:
-        """Put back the prices, codes and phone numbers, because a model words a sentence better with them."""
+        """Put back the numbers, codes and place names, because a model words a sentence better with them."""
+        if not self._tokens:
+            return masked
         return get_pattern("placeholder").sub(lambda match: self._tokens.get(match[1], match[1]) + match[2], masked)
 
-    def has_revealed_tokens(self, output: str) -> bool:
-        """Return whether `output` has each revealed token exactly as often as the source."""
-        if not self._tokens:
-            return True
-        counts = Counter(token[0] for token in get_pattern("protectedToken").finditer(output))
-        return all(counts[token] == count for token, count in Counter(self._tokens.values()).items())
+    def has_revealed_tokens(self, output: str, revealed: str) -> bool:
+        """Return whether `output` has each token as often as the model's input `revealed`, with no digit added."""
+        return all(
+            output.count(token) == revealed.count(token) and _find_digit_runs(token) <= _find_digit_runs(output)
+            for token in self._tokens.values()
+        )
 
     def restore_values(self, output: str, language: str, is_revealed: bool) -> str:
         """Put each value into `output` once: a repeated placeholder is dropped, and a lost one is appended."""
+        if not self._values:
+            return output
         remaining = {key: value for key, value in self._values.items() if not (is_revealed and key in self._tokens)}
 
         def restore_value(match: regex.Match[str]) -> str:
@@ -66,6 +75,10 @@ class Placeholders:
 
         restored = get_pattern("placeholder").sub(restore_value, output)
         return " ".join([*restored.split(), *remaining.values()])
+
+
+def _find_digit_runs(text: str) -> set[str]:
+    return {digits[0] for digits in get_pattern("digits").finditer(text)}
 
 
 def _attach_turkish_suffix(value: str, suffix: str) -> str:

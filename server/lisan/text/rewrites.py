@@ -2,19 +2,16 @@
 
 from collections.abc import Iterable
 
-from lisan.text.casing import lower_english_initial
-from lisan.text.menu_items import find_terms
 from lisan.text.placeholders import Placeholders
-from lisan.text.rules import RewriteRule, compile_pattern, get_pattern
+from lisan.text.rules import RULES, RewriteRule, compile_pattern, get_pattern
 from lisan.text.spelling import fold_text
-
-# Shorter dish names, such as "çay" and "dolma", are known to the model or have another meaning.
-MIN_DISH_NAME_LENGTH = 9
 
 
 def apply_rewrites(sentence: str, rules: Iterable[RewriteRule], placeholders: Placeholders) -> str:
     folded = fold_text(sentence)
     for rule in rules:
+        if rule.keyword not in folded:
+            continue
         matches = list(compile_pattern(rule.pattern).finditer(folded))
         if matches and _has_context(folded, rule):
             edits = [
@@ -26,16 +23,23 @@ def apply_rewrites(sentence: str, rules: Iterable[RewriteRule], placeholders: Pl
     return sentence
 
 
-def mask_dish_names(sentence: str, placeholders: Placeholders) -> str:
-    """Replace the dishes in a Turkish sentence about food with placeholders for their English names."""
-    if not get_pattern("foodContext").search(fold_text(sentence)):
-        return sentence
-    edits = [
-        (term.start, term.end, placeholders.add_value(lower_english_initial(term.entry.english)))
-        for term in find_terms(sentence)
-        if term.entry.description and term.end - term.start >= MIN_DISH_NAME_LENGTH
-    ]
-    return _replace_spans(sentence, edits)
+def convert_number_words(sentence: str) -> str:
+    """Write Turkish numbers above 1,000 in digits, because the model can drop the "bin" of "bin iki yüz elli"."""
+    numbers = get_pattern("turkishThousands").finditer(fold_text(sentence))
+    return _replace_spans(sentence, [(*number.span(), str(_parse_number(number[0]))) for number in numbers])
+
+
+def _parse_number(folded_words: str) -> int:
+    thousands, remainder = 0, 0
+    for word in folded_words.split(" "):
+        value = RULES.turkish_numbers[word]
+        if value == 1000:
+            thousands, remainder = remainder or 1, 0
+        elif value == 100:
+            remainder = (remainder or 1) * 100
+        else:
+            remainder += value
+    return thousands * 1000 + remainder
 
 
 def _has_context(folded: str, rule: RewriteRule) -> bool:

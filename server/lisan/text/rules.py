@@ -15,10 +15,12 @@ WordLists = dict[str, frozenset[str]]
 class RewriteRule(CamelCaseModel):
     """Replaces `pattern` in a sentence that matches `requires` and does not match `unless`."""
 
+    keyword: str
+    """A substring of every sentence that the rule changes. Testing it is far faster than searching for `pattern`."""
     pattern: str
     replacement: str
     is_term: bool = False
-    """Whether `replacement` is a Turkish term that bypasses the model."""
+    """Whether `replacement` is a term of the target language that bypasses the model."""
     requires: str | None = None
     unless: str | None = None
 
@@ -36,11 +38,19 @@ class TextRules(CamelCaseModel):
     emphasized_words: WordLists
     question_patterns: dict[str, str]
     menu_words: dict[str, str]
+    container_names: dict[str, str]
+    list_statements: dict[str, str]
     distinct_words: frozenset[str]
+    unmasked_dish_names: frozenset[str]
+    place_names: frozenset[str]
+    ambiguous_place_names: frozenset[str]
+    english_phrases: dict[str, str]
     reduplicated_words: frozenset[str]
     input_rewrites: dict[str, list[RewriteRule]]
     output_rewrites: dict[str, list[RewriteRule]]
     turkish_harmony: dict[str, str]
+    turkish_final_consonants: dict[str, str]
+    turkish_numbers: dict[str, int]
     turkish_suffixes: dict[str, str]
     turkish_terms: dict[str, dict[str, str]]
 

@@ -46,5 +46,7 @@ def _divide_long_sentence(sentence: str, language: str) -> list[str]:
     Models drop words mainly from unpunctuated text, so a punctuated sentence may exceed the limit a little.
     """
     limit = RULES.max_sentence_length.get(language, RULES.max_sentence_length["default"])
+    if len(sentence) <= limit:
+        return [sentence]
     part = compile_pattern(RULES.patterns["sentencePart"].replace("LIMIT", str(limit)))
     return [match[0].strip() for match in part.finditer(sentence)]

@@ -6,7 +6,8 @@ from lisan.text.rules import get_pattern
 
 TURKISH_LETTERS = frozenset("çğıöşüÇĞİÖŞÜ")
 
-_FOLDED_LETTERS = str.maketrans(
+# `str.translate` is slow on characters that its table lacks, so the table includes all of ASCII.
+_FOLDED_LETTERS = {code: code for code in range(128)} | str.maketrans(
     "çğıöşüâîûÇĞİÖŞÜÂÎÛ’" + string.ascii_uppercase, "cgiosuaiucgiosuaiu'" + string.ascii_lowercase
 )
 
@@ -32,7 +33,7 @@ def create_match_key(text: str) -> str:
 
 def is_spelling_of(typed: str, spelling: str) -> bool:
     """Return whether `spelling` has each Turkish letter of `typed`. Both must have the same match key."""
-    return all(
+    return typed.isascii() or all(
         letter not in TURKISH_LETTERS or to_turkish_lower_case(letter) == to_turkish_lower_case(expected)
         for letter, expected in zip(remove_punctuation(typed), remove_punctuation(spelling), strict=False)
     )

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from lisan.languages import ENGLISH, TURKISH
-from lisan.text.glossary import find_dish_by_english_name, find_glossary_entry
+from lisan.text.glossary import find_entry_by_english, find_glossary_entry
 from lisan.text.layout import split_layout
 from lisan.text.menu_items import translate_item
 from lisan.text.menu_lines import translate_line
@@ -13,7 +13,11 @@ from lisan.text.phrasebook import translate_phrase
 from lisan.text.rules import RULES, get_pattern
 from lisan.text.segment import Segment, create_segments, expand_pending, list_pending_texts
 from lisan.text.sentences import split_sentences
+from lisan.text.spelling import fold_text
 from lisan.translation.schemas import Translation
+
+# No phrase or glossary entry has more characters.
+MAX_ENTRY_LENGTH = 120
 
 
 def translate_texts(
@@ -37,8 +41,8 @@ def _segment_text(text: str, source: str, target: str) -> list[Segment]:
     """Split `text`, and translate the segments that the phrasebook or the glossary knows."""
     text = normalize_text(text)
     # Line by line, the sign "SİGARA / İÇİLMEZ" would read "Smoking / Do not drink".
-    if source == TURKISH and get_pattern("wrappedSign").match(text) and (entry := find_glossary_entry(text)):
-        return [Segment(entry.english, glossary_id=entry.id)]
+    if source == TURKISH and _is_wrapped_sign(text):
+        text = " ".join(text.split())
     segments = split_layout(text, source)
     # An entry can span several sentences, so lookup runs both before and after sentence splitting.
     segments = expand_pending(segments, lambda line: _find_translation(line, source, target))
@@ -47,13 +51,21 @@ def _segment_text(text: str, source: str, target: str) -> list[Segment]:
     return expand_pending(segments, translate_line) if source == TURKISH else segments
 
 
+def _is_wrapped_sign(text: str) -> bool:
+    if not get_pattern("wrappedSign").match(text):
+        return False
+    return bool(find_glossary_entry(text) or get_pattern("wrappedProhibition").search(fold_text(text)))
+
+
 def _find_translation(text: str, source: str, target: str) -> list[Segment] | None:
+    if len(text) > MAX_ENTRY_LENGTH:
+        return None
     if phrase := translate_phrase(text, source, target):
         return [Segment(phrase)]
     if source == TURKISH:
         return translate_item(text)
-    if target == TURKISH and get_pattern("plainName").match(text) and (dish := find_dish_by_english_name(text)):
-        return [Segment(dish.turkish, glossary_id=dish.id)]
+    if target == TURKISH and get_pattern("plainName").match(text) and (entry := find_entry_by_english(text)):
+        return [Segment(entry.turkish, glossary_id=entry.id)]
     return None
 
 

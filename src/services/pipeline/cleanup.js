@@ -1,10 +1,18 @@
-// Removal of what a model adds to its output: decoder loops and the dashes of subtitles.
+// Removal of what a model adds to its output: decoder loops, the dashes of subtitles and the labels of titles.
 import { getTextRules } from '../../constants/languageData';
 import { findMatches, getPattern, replaceMatches } from './rules';
 import { createMatchKey, foldCase } from './spelling';
 
+const WORD_SEPARATOR = /[\s,.!?:;"()“”«»،؟।]+/;
+// A loop of letters makes one long word, or most of a short output.
+const MIN_PROSE_WORD_COUNT = 5;
+const MAX_PROSE_WORD_LENGTH = 20;
+
 /** Reduces repeated words to one occurrence, unless the source repeats words too or the language doubles them. */
 export function removeLoops(output, sourceSentence) {
+  if (!canHaveLoop(foldCase(output))) {
+    return output;
+  }
   return findLoops(output)
     .filter(
       loop => loop.count > getMaxRepeatCount(loop, output, sourceSentence),
@@ -30,6 +38,25 @@ export function removeAddedDashes(output, sourceSentence, language) {
   return getTextRules().copulaDashLanguages.includes(language)
     ? cleaned
     : replaceMatches('innerDash', cleaned, ', ');
+}
+
+/** Removes the "Category:" and "(disambiguation)" of encyclopedia titles, which models add to a short name. */
+export function removeAddedLabels(output, sourceSentence) {
+  return getPattern('shortName').test(sourceSentence)
+    ? replaceMatches('titleLabel', output, '')
+    : output;
+}
+
+/** Returns false for most prose, far faster than a search for the pattern `repetition`. */
+function canHaveLoop(folded) {
+  const words = folded.split(WORD_SEPARATOR).filter(Boolean);
+  const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  return (
+    new Set(pairs).size < pairs.length ||
+    words.some((word, index) => word === words[index + 1]) ||
+    words.length < MIN_PROSE_WORD_COUNT ||
+    words.some(word => word.length > MAX_PROSE_WORD_LENGTH)
+  );
 }
 
 function findLoops(text) {

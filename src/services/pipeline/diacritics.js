@@ -19,6 +19,10 @@ const MIN_STEM_LENGTH = 5;
  * The second argument is the content of turkish_diacritics.json.
  */
 export function restoreDiacritics(sentence, { words, pairs }) {
+  // In edited text, an unlisted word is a rare word and not a misspelling.
+  if (getPattern('editedTurkish').test(sentence)) {
+    return sentence;
+  }
   const isAscii = !hasTurkishLetters(sentence);
 
   function replaceWord(word, nextWord = '', start) {
@@ -94,9 +98,11 @@ function inferSpelling(key, words) {
     .slice(Math.max(index - 1, 0), index + 1)
     .map(neighbor => getSharedStem(neighbor, key))
     .reduce((first, second) => (second.length > first.length ? second : first));
-  return stem.length >= MIN_STEM_LENGTH
-    ? appendSuffix(stem, key.slice(stem.length))
-    : null;
+  if (stem.length < MIN_STEM_LENGTH) {
+    return null;
+  }
+  const spelling = appendSuffix(stem, key.slice(stem.length));
+  return getPattern('disharmony').test(spelling) ? null : spelling;
 }
 
 function getSharedStem(word, key) {

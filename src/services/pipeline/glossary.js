@@ -11,9 +11,7 @@ import {
 const getTurkishIndex = memoize(() =>
   indexEntries(({ turkish, variants = [] }) => [turkish, ...variants]),
 );
-const getEnglishDishIndex = memoize(() =>
-  indexEntries(({ english, description }) => (description ? [english] : [])),
-);
+const getEnglishIndex = memoize(() => indexEntries(({ english }) => [english]));
 
 /** Returns the entry whose Turkish is `text`, ignoring case, spacing, punctuation and missing Turkish letters. */
 export function findGlossaryEntry(text) {
@@ -33,10 +31,10 @@ export function findGlossaryEntry(text) {
   return candidates.find(({ spelling }) => isSpellingOf(text, spelling))?.entry;
 }
 
-/** Returns the only dish whose English name is `text`. */
-export function findDishByEnglishName(text) {
-  const dishes = getEnglishDishIndex().get(createMatchKey(text));
-  return dishes?.length === 1 ? dishes[0].entry : undefined;
+/** Returns the only entry whose English is `text`. */
+export function findEntryByEnglish(text) {
+  const matches = getEnglishIndex().get(createMatchKey(text));
+  return matches?.length === 1 ? matches[0].entry : undefined;
 }
 
 /** Maps the match key of each spelling to its `{ spelling, entry }` pairs, in the order of the entries' IDs. */

@@ -1,7 +1,7 @@
 // Translation of whole texts, through English. server/lisan/text/ has the same steps in Python.
 import { getTextRules } from '../../constants/languageData';
 import { ENGLISH, TURKISH } from '../../constants/languages';
-import { findDishByEnglishName, findGlossaryEntry } from './glossary';
+import { findEntryByEnglish, findGlossaryEntry } from './glossary';
 import { splitLayout } from './layout';
 import { translateItem } from './menuItems';
 import { translateLine } from './menuLines';
@@ -11,6 +11,10 @@ import { translatePhrase } from './phrasebook';
 import { getPattern } from './rules';
 import { createSegments, expandPending, listPendingTexts } from './segment';
 import { splitSentences } from './sentences';
+import { foldText } from './spelling';
+
+// No phrase or glossary entry has more characters.
+const MAX_ENTRY_LENGTH = 120;
 
 /**
  * Translates `texts` and keeps their layout. Resolves to `[{ translatedText, glossaryId }]`.
@@ -41,14 +45,10 @@ async function translateThroughEnglish(options) {
 
 /** Splits `text`, and translates the segments that the phrasebook or the glossary knows. */
 function segmentText(rawText, source, target) {
-  const text = normalizeText(rawText);
+  let text = normalizeText(rawText);
   // Line by line, the sign "SİGARA / İÇİLMEZ" would read "Smoking / Do not drink".
-  const entry =
-    source === TURKISH &&
-    getPattern('wrappedSign').test(text) &&
-    findGlossaryEntry(text);
-  if (entry) {
-    return [{ text: entry.english, glossaryId: entry.id }];
+  if (source === TURKISH && isWrappedSign(text)) {
+    text = text.replace(/\s+/g, ' ').trim();
   }
   const lookUp = part => findTranslation(part, source, target);
   let segments = splitLayout(text, source);
@@ -59,7 +59,18 @@ function segmentText(rawText, source, target) {
   return source === TURKISH ? expandPending(segments, translateLine) : segments;
 }
 
+function isWrappedSign(text) {
+  return (
+    getPattern('wrappedSign').test(text) &&
+    (findGlossaryEntry(text) !== undefined ||
+      getPattern('wrappedProhibition').test(foldText(text)))
+  );
+}
+
 function findTranslation(text, source, target) {
+  if (text.length > MAX_ENTRY_LENGTH) {
+    return null;
+  }
   const phrase = translatePhrase(text, source, target);
   if (phrase) {
     return [{ text: phrase }];
@@ -67,11 +78,11 @@ function findTranslation(text, source, target) {
   if (source === TURKISH) {
     return translateItem(text);
   }
-  const dish =
+  const entry =
     target === TURKISH &&
     getPattern('plainName').test(text) &&
-    findDishByEnglishName(text);
-  return dish ? [{ text: dish.turkish, glossaryId: dish.id }] : null;
+    findEntryByEnglish(text);
+  return entry ? [{ text: entry.turkish, glossaryId: entry.id }] : null;
 }
 
 function splitLine(line, source, target) {

@@ -1,8 +1,9 @@
 // English names for a glossary entry with its modifiers, such as "Ev yapımı kaşarlı köfte".
+import { getTextRules } from '../../constants/languageData';
 import { ENGLISH } from '../../constants/languages';
 import { capitalizeFirst, lowerEnglishInitial } from './casing';
 import { findGlossaryEntry } from './glossary';
-import { findMatches, getPattern } from './rules';
+import { findMatches, getOwnValue, getPattern } from './rules';
 
 const MAX_TERM_WORD_COUNT = 4;
 const MAX_ITEM_WORD_COUNT = 8;
@@ -20,28 +21,11 @@ export function translateItem(text) {
   return name ? [{ text: prefix + name + suffix }] : null;
 }
 
-/** Returns the glossary entries in `text` as `{ entry, start, end }`, from left to right, the longest at each word. */
-export function findTerms(text) {
-  const terms = [];
-  for (const run of findMatches(getPattern('wordRun'), text)) {
-    const words = run.text.split(' ');
-    let { start } = run;
-    while (words.length > 0) {
-      const { entry, wordCount } = findLeadingEntry(words);
-      const end = start + words.splice(0, wordCount).join(' ').length;
-      if (entry) {
-        terms.push({ entry, start, end });
-      }
-      start = end + 1;
-    }
-  }
-  return terms;
-}
-
-function findLeadingEntry(words) {
+/** Returns the longest entry at the start of `words`, and the number of words to advance by. */
+export function findLeadingEntry(words, findEntry) {
   const maxWordCount = Math.min(MAX_TERM_WORD_COUNT, words.length);
   for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
-    const entry = findGlossaryEntry(words.slice(0, wordCount).join(' '));
+    const entry = findEntry(words.slice(0, wordCount).join(' '));
     if (entry) {
       return { entry, wordCount };
     }
@@ -56,7 +40,7 @@ function composeName(text, isSentence) {
   }
   const names = [];
   while (words.length > 0) {
-    const { entry, wordCount } = findLeadingEntry(words);
+    const { entry, wordCount } = findLeadingEntry(words, findGlossaryEntry);
     if (!entry) {
       return null;
     }
@@ -69,9 +53,12 @@ function composeName(text, isSentence) {
   const complements = names.filter(name =>
     getPattern('englishComplement').test(name),
   );
-  const nouns = names.filter(
+  let nouns = names.filter(
     name => ![...adjectives, ...complements].includes(name),
   );
+  if (nouns.length === 2 && !isSentence) {
+    nouns = mergeContainer(nouns);
+  }
   // In a sentence, a modifier after the noun is its predicate: "Çorba tuzlu." means that the soup is salty.
   if (nouns.length !== 1 || (isSentence && nouns[0] !== names.at(-1))) {
     return null;
@@ -84,7 +71,24 @@ function composeName(text, isSentence) {
   return capitalizeFirst(name, ENGLISH);
 }
 
+/** Merges two nouns if one is a container: "plate" and "meatballs" become "plate of meatballs". */
+function mergeContainer([first, second]) {
+  for (const [container, content] of [
+    [first, second],
+    [second, first],
+  ]) {
+    const template = getOwnValue(getTextRules().containerNames, container);
+    if (template) {
+      return [template.replace('CONTENT', content)];
+    }
+  }
+  return [first, second];
+}
+
 function appendComplement(name, complement) {
+  if (name.endsWith(complement)) {
+    return name;
+  }
   const continuesList =
     complement.startsWith('with ') && name.includes(' with ');
   return `${name} ${continuesList ? complement.replace('with', 'and') : complement}`;

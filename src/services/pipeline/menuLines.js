@@ -7,13 +7,20 @@ import {
   startsWithLowerCase,
 } from './casing';
 import { translateItem } from './menuItems';
-import { findMatches, getOwnValue, getPattern, replaceMatches } from './rules';
+import {
+  compilePattern,
+  findMatches,
+  getOwnValue,
+  getPattern,
+  replaceMatches,
+} from './rules';
 import {
   createSegments,
   expandPending,
   listPendingTexts,
   splitAtMatches,
 } from './segment';
+import { isQuestion } from './sentences';
 import { foldText } from './spelling';
 
 const MAX_LINE_LENGTH = 200;
@@ -49,16 +56,43 @@ function isProse(fields, segments) {
 }
 
 function translateField(field) {
-  if (getPattern('indivisibleToken').test(field)) {
-    return null;
-  }
+  const isProseField = getPattern('proseField').test(field);
   const segments =
-    translateQuantifiedItem(field) ??
-    translateList(field) ??
-    translateSetExpression(field);
+    (isProseField ? null : translateItems(field)) ?? translateClauses(field);
   return segments && !startsWithLowerCase(field)
     ? capitalizeSegments(segments)
     : segments;
+}
+
+function translateItems(field) {
+  if (getPattern('indivisibleToken').test(field)) {
+    return null;
+  }
+  return (
+    translateQuantifiedItem(field) ??
+    translateListStatement(field) ??
+    translateList(field)
+  );
+}
+
+/** Translates a fixed wording around known items: "Eser miktarda fındık ve susam içerebilir". */
+function translateListStatement(field) {
+  for (const [pattern, english] of Object.entries(
+    getTextRules().listStatements,
+  )) {
+    const [, prefix, list, punctuation] =
+      compilePattern(pattern).exec(foldText(field)) ?? [];
+    const items =
+      list &&
+      translateList(field.slice(prefix.length, prefix.length + list.length));
+    if (items && listPendingTexts(items).length === 0) {
+      const content = items.map(({ text }) => text).join('');
+      return [
+        { text: english.replace('CONTENT', () => content) + punctuation },
+      ];
+    }
+  }
+  return null;
 }
 
 /** Translates items between separators. At least half of them must be known, and the others short. */
@@ -101,22 +135,20 @@ function translateAroundMatches(item, patternName) {
   return listPendingTexts(segments).length > 0 ? null : segments;
 }
 
-/** Translates a set expression that opens or closes `sentence`: "Kolay gelsin, bir çay alabilir miyim?". */
-function translateSetExpression(sentence) {
+/** Separates a set expression, or clauses without punctuation, of which the model would translate only one. */
+function translateClauses(sentence) {
   const [separator] = findMatches(
-    getPattern('setExpressionBoundary'),
+    getPattern('clauseBoundary'),
     foldText(sentence),
   );
   if (!separator) {
     return null;
   }
   const head = sentence.slice(0, separator.start);
-  const remainder = sentence.slice(separator.end);
-  const [punctuation, tail] = remainder.includes(' ')
-    ? ['. ', capitalizeFirst(remainder, TURKISH)]
-    : [', ', remainder];
+  const tail = capitalizeFirst(sentence.slice(separator.end), TURKISH);
+  const punctuation = isQuestion(head, TURKISH) ? '? ' : '. ';
   return expandPending(
-    [...createSegments(head), { text: punctuation }, ...createSegments(tail)],
+    [...createSegments(head + punctuation), ...createSegments(tail)],
     translateField,
   );
 }

@@ -1,12 +1,13 @@
 // The steps immediately before and after the model, for sentences that no phrasebook or glossary entry answers.
 import { getTextRules } from '../../constants/languageData';
-import { TURKISH } from '../../constants/languages';
+import { LANGUAGES_BY_CODE, TURKISH } from '../../constants/languages';
 import { capitalizeFirst, recaseSentence, startsWithUpperCase } from './casing';
-import { removeAddedDashes, removeLoops } from './cleanup';
+import { removeAddedDashes, removeAddedLabels, removeLoops } from './cleanup';
 import { restoreDiacritics } from './diacritics';
+import { maskDishNames, maskTurkishNames } from './names';
 import { Placeholders } from './placeholders';
-import { applyRewrites, maskDishNames } from './rewrites';
-import { getPattern, hasLetters, replaceMatches } from './rules';
+import { applyRewrites, convertNumberWords } from './rewrites';
+import { getPattern } from './rules';
 import { isQuestion } from './sentences';
 
 /** Resolves to a Map from each sentence to its translation. One whose revealed token was altered is retried fully masked. */
@@ -14,13 +15,19 @@ export async function translateWithModel(sentences, options) {
   const inputs = [...new Set(sentences)].map(sentence =>
     prepareInput(sentence, options),
   );
-  const outputs = await runModel(
-    inputs.map(({ revealed }) => revealed),
-    options,
+  const modelInputs = inputs.filter(({ masked }) =>
+    getPattern('unmaskedWord').test(masked),
   );
+  const outputs = new Map([
+    ...inputs.map(({ revealed }) => [revealed, revealed]),
+    ...(await runModel(
+      modelInputs.map(({ revealed }) => revealed),
+      options,
+    )),
+  ]);
   const failures = inputs.filter(
     ({ placeholders, revealed }) =>
-      !placeholders.hasRevealedTokens(outputs.get(revealed)),
+      !placeholders.hasRevealedTokens(outputs.get(revealed), revealed),
   );
   const retries = await runModel(
     failures.map(({ masked }) => masked),
@@ -42,14 +49,22 @@ function prepareInput(sentence, { source, target, diacritics }) {
   let masked = placeholders.maskTokens(sentence, source);
   if (source === TURKISH) {
     masked = diacritics ? restoreDiacritics(masked, diacritics) : masked;
-    masked = maskDishNames(recaseSentence(masked, source), placeholders);
+    masked = recaseSentence(masked, source);
+    masked = maskDishNames(convertNumberWords(masked), placeholders);
   } else {
     masked = recaseSentence(masked, source);
   }
+  if (LANGUAGES_BY_CODE[target].script === 'Latn') {
+    masked = maskTurkishNames(masked, target, placeholders);
+  }
   const rules = getTextRules().inputRewrites[`${source}-${target}`];
-  masked = applyRewrites(masked, rules, placeholders);
+  const rewritten = applyRewrites(masked, rules, placeholders);
+  masked = startsWithUpperCase(masked)
+    ? capitalizeFirst(rewritten, source)
+    : rewritten;
   if (
-    getPattern('unpunctuatedEnding').test(masked) &&
+    /[\p{L}\p{N}]$/u.test(masked) &&
+    !getPattern('questionMark').test(masked) &&
     isQuestion(masked, source)
   ) {
     masked += '?';
@@ -59,22 +74,21 @@ function prepareInput(sentence, { source, target, diacritics }) {
 }
 
 async function runModel(texts, { source, target, translateSentences }) {
-  const outputs = new Map(texts.map(text => [text, text]));
-  const pending = [...outputs.keys()].filter(text =>
-    hasLetters(replaceMatches('protectedToken', text, '')),
+  const pending = [...new Set(texts)];
+  const outputs =
+    pending.length > 0 ? await translateSentences(pending, source, target) : [];
+  return new Map(
+    pending.map((text, index) => [
+      text,
+      cleanOutput(outputs[index], text, target),
+    ]),
   );
-  if (pending.length > 0) {
-    const translations = await translateSentences(pending, source, target);
-    pending.forEach((text, index) =>
-      outputs.set(text, cleanOutput(translations[index], text, target)),
-    );
-  }
-  return outputs;
 }
 
 function cleanOutput(output, modelInput, target) {
   const withoutDashes = removeAddedDashes(output, modelInput, target);
-  return removeLoops(withoutDashes, modelInput).trim() || modelInput;
+  const withoutLabels = removeAddedLabels(withoutDashes, modelInput);
+  return removeLoops(withoutLabels, modelInput).trim() || modelInput;
 }
 
 function finishOutput(output, input, isRevealed, { source, target }) {

@@ -1,5 +1,9 @@
 // Translation of the phrasebook's sentences without a model.
-import { getPhrasebookCategories } from '../../constants/languageData';
+import {
+  getPhrasebookCategories,
+  getTextRules,
+} from '../../constants/languageData';
+import { ENGLISH, TURKISH } from '../../constants/languages';
 import { memoize } from './memoize';
 import { getPattern, replaceMatches } from './rules';
 import { isQuestion } from './sentences';
@@ -10,6 +14,14 @@ const getPhraseIndex = memoize(language => {
     .flatMap(category => category.phrases)
     .filter(phrase => phrase.text[language])
     .sort((first, second) => (first.id < second.id ? -1 : 1));
+  if (language === ENGLISH) {
+    const pairs = Object.entries(getTextRules().englishPhrases);
+    phrases.push(
+      ...pairs.map(([english, turkish]) => ({
+        text: { [ENGLISH]: english, [TURKISH]: turkish },
+      })),
+    );
+  }
   const variants = phrases.flatMap(phrase =>
     (phrase.variants?.[language] ?? []).map(spelling => ({ spelling, phrase })),
   );

@@ -24,28 +24,35 @@ export class Placeholders {
     return placeholder;
   }
 
-  /** Replaces the URLs, e-mail addresses, phone numbers, codes, prices and emoji of `sentence`. */
+  /** Like `addValue`, for a token that `revealTokens` shows to the model. */
+  addToken(token) {
+    const placeholder = this.addValue(token);
+    this.tokens.set(placeholder, token);
+    return placeholder;
+  }
+
+  /** Replaces the addresses, phone numbers, codes, passwords, prices, dates and emoji of `sentence`. */
   maskTokens(sentence, language) {
+    if (!getPattern('protectedTokenHint').test(sentence)) {
+      return sentence;
+    }
     // The English and Turkish models drop words in other scripts.
     const patternName = [ENGLISH, TURKISH].includes(language)
       ? 'protectedTokenOrForeignText'
       : 'protectedToken';
-    const masked = replaceMatches(patternName, sentence, (token, start) => {
+    return replaceMatches(patternName, sentence, (token, start) => {
       const neighbors = [start - 1, start + token.length];
       const [leftSpace, rightSpace] = neighbors.map(index =>
         getPattern('attachedCharacter').test(sentence.charAt(index)) ? ' ' : '',
       );
-      return leftSpace + this.addValue(token) + rightSpace;
+      const placeholder = getPattern('readableToken').test(token)
+        ? this.addToken(token)
+        : this.addValue(token);
+      return leftSpace + placeholder + rightSpace;
     });
-    this.tokens = new Map(
-      [...this.values].filter(([, value]) =>
-        getPattern('readableToken').test(value),
-      ),
-    );
-    return masked;
   }
 
-  /** Puts back the prices, codes and phone numbers, because a model words a sentence better with them. */
+  /** Puts back the numbers, codes and place names, because a model words a sentence better with them. */
   revealTokens(masked) {
     return replaceMatches(
       'placeholder',
@@ -54,21 +61,22 @@ export class Placeholders {
     );
   }
 
-  /** Returns whether `output` has each revealed token exactly as often as the source. */
-  hasRevealedTokens(output) {
-    const expected = [...this.tokens.values()];
-    const actual = findMatches(getPattern('protectedToken'), output).map(
-      ({ text }) => text,
-    );
-    const countToken = (tokens, token) =>
-      tokens.filter(other => other === token).length;
-    return expected.every(
-      token => countToken(actual, token) === countToken(expected, token),
+  /** Returns whether `output` has each token as often as the model's input `revealed`, with no digit added. */
+  hasRevealedTokens(output, revealed) {
+    return [...this.tokens.values()].every(
+      token =>
+        output.split(token).length === revealed.split(token).length &&
+        findDigitRuns(token).every(digits =>
+          findDigitRuns(output).includes(digits),
+        ),
     );
   }
 
   /** Puts each value into `output` once: a repeated placeholder is dropped, and a lost one is appended. */
   restoreValues(output, language, isRevealed) {
+    if (this.values.size === 0) {
+      return output;
+    }
     const remaining = new Map(
       [...this.values].filter(([key]) => !(isRevealed && this.tokens.has(key))),
     );
@@ -92,6 +100,10 @@ export class Placeholders {
       .replace(/\s+/g, ' ')
       .trim();
   }
+}
+
+function findDigitRuns(input) {
+  return findMatches(getPattern('digits'), input).map(({ text }) => text);
 }
 
 /** Attaches the `suffix` (with its apostrophe) that the model gave to the placeholder of `value`. */

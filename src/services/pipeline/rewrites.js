@@ -1,16 +1,15 @@
 // Edits of a sentence that select the sense that a traveler means.
-import { lowerEnglishInitial } from './casing';
-import { findTerms } from './menuItems';
+import { getTextRules } from '../../constants/languageData';
 import { compilePattern, findMatches, getPattern } from './rules';
 import { foldText } from './spelling';
-
-// Shorter dish names, such as "çay" and "dolma", are known to the model or have another meaning.
-const MIN_DISH_NAME_LENGTH = 9;
 
 export function applyRewrites(sentence, rules = [], placeholders) {
   let rewritten = sentence;
   let folded = foldText(sentence);
   for (const rule of rules) {
+    if (!folded.includes(rule.keyword)) {
+      continue;
+    }
     const matches = findMatches(compilePattern(rule.pattern), folded);
     if (matches.length > 0 && hasContext(folded, rule)) {
       rewritten = replaceSpans(rewritten, matches, () =>
@@ -24,18 +23,28 @@ export function applyRewrites(sentence, rules = [], placeholders) {
   return rewritten;
 }
 
-/** Replaces the dishes in a Turkish sentence about food with placeholders for their English names. */
-export function maskDishNames(sentence, placeholders) {
-  if (!getPattern('foodContext').test(foldText(sentence))) {
-    return sentence;
+/** Writes Turkish numbers above 1,000 in digits, because the model can drop the "bin" of "bin iki yüz elli". */
+export function convertNumberWords(sentence) {
+  const numbers = findMatches(
+    getPattern('turkishThousands'),
+    foldText(sentence),
+  );
+  return replaceSpans(sentence, numbers, ({ text }) => parseNumber(text));
+}
+
+function parseNumber(foldedWords) {
+  let [thousands, remainder] = [0, 0];
+  for (const word of foldedWords.split(' ')) {
+    const value = getTextRules().turkishNumbers[word];
+    if (value === 1000) {
+      [thousands, remainder] = [remainder || 1, 0];
+    } else if (value === 100) {
+      remainder = (remainder || 1) * 100;
+    } else {
+      remainder += value;
+    }
   }
-  const dishes = findTerms(sentence).filter(
-    ({ entry, start, end }) =>
-      entry.description && end - start >= MIN_DISH_NAME_LENGTH,
-  );
-  return replaceSpans(sentence, dishes, ({ entry }) =>
-    placeholders.addValue(lowerEnglishInitial(entry.english)),
-  );
+  return thousands * 1000 + remainder;
 }
 
 function hasContext(folded, { requires, unless }) {
