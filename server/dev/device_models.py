@@ -12,15 +12,14 @@ import click
 from dev.settings import DevSettings
 from lisan.engine.catalog import CATALOG
 from lisan.engine.export import export_device_files
-from lisan.engine.installer import install_model
+from lisan.engine.installer import install_model, is_model_local
 from lisan.resources import create_resources
 
 RESOURCES = create_resources(DevSettings())
-HAS_MIRROR = Path(RESOURCES.settings.model_source).is_dir()
 LOCAL_MODELS = {
     model.direction: model
     for model in CATALOG.models
-    if RESOURCES.model_store.is_installed(model) or (HAS_MIRROR and RESOURCES.model_source.offers_model(model))
+    if is_model_local(model, RESOURCES.model_source, RESOURCES.model_store)
 }
 
 

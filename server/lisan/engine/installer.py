@@ -13,8 +13,7 @@ from lisan.engine.catalog import CatalogFile, CatalogModel
 from lisan.engine.checksums import find_corrupt_file, write_checksums
 from lisan.engine.errors import ModelFileError
 from lisan.engine.marian_reader import read_marian_model
-from lisan.engine.network import write_graphs
-from lisan.engine.source import ModelSource
+from lisan.engine.source import DirectoryModelSource, ModelSource
 from lisan.engine.store import SOURCE_VOCABULARY_FILE, TARGET_VOCABULARY_FILE, ModelStore
 
 
@@ -33,6 +32,11 @@ def install_model(model: CatalogModel, source: ModelSource, store: ModelStore) -
             shutil.rmtree(staging_directory, ignore_errors=True)
 
 
+def is_model_local(model: CatalogModel, source: ModelSource, store: ModelStore) -> bool:
+    """Return whether `model` is installed, or can be installed without a download."""
+    return store.is_installed(model) or (isinstance(source, DirectoryModelSource) and source.offers_model(model))
+
+
 def remove_corrupt_model(model: CatalogModel, store: ModelStore) -> None:
     """Uninstall `model` if one of its files is missing or corrupt."""
     with _create_lock(model, store):
@@ -46,6 +50,9 @@ def _create_lock(model: CatalogModel, store: ModelStore) -> FileLock:
 
 
 def _convert_model(model: CatalogModel, source: ModelSource, output_directory: Path) -> None:
+    # Importing onnx takes a third of a command's start-up time, and only a conversion needs it.
+    from lisan.engine.network import write_graphs
+
     contents = {role: _read_verified_file(file, source) for role, file in model.files.items()}
     (output_directory / SOURCE_VOCABULARY_FILE).write_bytes(contents.get("srcvocab") or contents["vocab"])
     (output_directory / TARGET_VOCABULARY_FILE).write_bytes(contents.get("trgvocab") or contents["vocab"])

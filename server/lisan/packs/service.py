@@ -3,10 +3,8 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from lisan.engine.catalog import CatalogModel
 from lisan.engine.errors import LanguageUnavailableError
-from lisan.engine.installer import install_model
-from lisan.engine.source import DirectoryModelSource
+from lisan.engine.installer import install_model, is_model_local
 from lisan.packs.content import PACK_LANGUAGES, PackContent, collect_pack_content, get_lang_pair, list_pack_models
 from lisan.packs.store import PackStore, create_archive
 from lisan.packs.tables import Pack
@@ -22,10 +20,11 @@ def list_downloadable_packs(session: Session, store: PackStore) -> list[Pack]:
 
 def list_buildable_languages(resources: Resources) -> list[str]:
     """Return the languages whose pack can be built without a download, the base pack's first."""
+    source, store = resources.model_source, resources.model_store
     return [
         language
         for language in PACK_LANGUAGES
-        if all(_is_model_local(resources, model) for model in list_pack_models(language))
+        if all(is_model_local(model, source, store) for model in list_pack_models(language))
     ]
 
 
@@ -70,12 +69,6 @@ def _publish_pack(session: Session, store: PackStore, content: PackContent, vers
 
 def _install_local_models(resources: Resources, language: str) -> None:
     for model in list_pack_models(language):
-        if not _is_model_local(resources, model):
+        if not is_model_local(model, resources.model_source, resources.model_store):
             raise LanguageUnavailableError(f"the {model.direction} model is not installed: run install-models first")
         install_model(model, resources.model_source, resources.model_store)
-
-
-def _is_model_local(resources: Resources, model: CatalogModel) -> bool:
-    source = resources.model_source
-    is_in_directory = isinstance(source, DirectoryModelSource) and source.offers_model(model)
-    return is_in_directory or resources.model_store.is_installed(model)
