@@ -21,7 +21,7 @@ def build_packs(resources: Resources, languages: Sequence[str], build_all: bool,
     if build_all:
         languages = list_buildable_languages(resources)
         if not languages:
-            raise click.ClickException("no language has both of its models: run install-models first")
+            click.echo("No pack was built, because no language has both of its models. Run install-models.", err=True)
     elif not languages:
         raise click.UsageError("pass at least one LANGUAGE code, or --all")
 

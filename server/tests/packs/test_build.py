@@ -102,6 +102,14 @@ def test_build_all_builds_each_language_with_both_models(run_command, resources,
     assert [line.split(",")[0] for line in result.stdout.splitlines()] == ["tr-en: version 1", "tr-de: version 1"]
 
 
+def test_build_all_succeeds_without_any_model(run_command, resources):
+    shutil.rmtree(resources.model_store.directory)
+
+    result = run_command("build-packs", "--all")
+
+    assert (result.exit_code, result.stderr.split(",")[0]) == (0, "No pack was built")
+
+
 def test_build_downloads_no_model(run_command, unused_port):
     result = run_command("build-packs", "fr", model_source=f"http://127.0.0.1:{unused_port}")
 
