@@ -23,7 +23,8 @@ FAILED_TTL_SECONDS = 120
 
 
 def register_engine_tasks(resources: Resources) -> None:
-    @resources.celery.task(name=INSTALL_TASK_NAME, shared=False)
+    # An installation is idempotent, so the job of a killed worker returns to the queue.
+    @resources.celery.task(name=INSTALL_TASK_NAME, shared=False, acks_late=True, reject_on_worker_lost=True)
     def install_requested_model(source: str, target: str) -> None:
         model = get_catalog_model(source, target)
         try:

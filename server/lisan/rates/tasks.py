@@ -11,7 +11,6 @@ from lisan.resources import Resources
 
 REFRESH_TASK_NAME = "rates.refresh"
 REFRESH_INTERVAL = timedelta(hours=1)
-RETRIED_ERRORS = (RateFeedError, OperationalError)
 # The delays double from 1 s, so the last retry runs within 17 minutes, before the next scheduled refresh.
 MAX_RETRY_COUNT = 10
 
@@ -20,7 +19,7 @@ def register_rate_tasks(resources: Resources) -> None:
     @resources.celery.task(
         name=REFRESH_TASK_NAME,
         shared=False,
-        autoretry_for=RETRIED_ERRORS,
+        autoretry_for=(RateFeedError, OperationalError),
         retry_backoff=True,
         retry_jitter=False,
         max_retries=MAX_RETRY_COUNT,
@@ -28,7 +27,7 @@ def register_rate_tasks(resources: Resources) -> None:
     def refresh_rates() -> None:
         try:
             refresh_snapshot(resources.database, resources.rate_feed)
-        except RETRIED_ERRORS as error:
+        except Exception as error:
             record_failure(resources, error, datetime.now(UTC))
             raise
         clear_outage(resources)
