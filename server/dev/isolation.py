@@ -1,6 +1,8 @@
 """Temporary settings, so that tests and benchmarks run beside the development server and each other."""
 
+import os
 import shutil
+import socket
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -61,6 +63,16 @@ def install_local_model(model: CatalogModel, resources: Resources) -> bool:
     elif dev_store.is_installed(model) and not resources.model_store.is_installed(model):
         shutil.copytree(dev_store.get_model_directory(model), resources.model_store.get_model_directory(model))
     return resources.model_store.is_installed(model)
+
+
+def create_environment(settings: Settings) -> dict[str, str]:
+    """Return the environment variables that give `settings` to a child process."""
+    return os.environ | {name.upper(): str(value) for name, value in settings if value is not None}
+
+
+def find_unused_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
 
 
 def delete_redis_keys(redis_url: str, prefix: str) -> None:

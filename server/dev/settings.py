@@ -8,6 +8,7 @@ from lisan.engine.catalog import CATALOG
 from lisan.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+SAMPLE_IMAGE_DIRECTORY = SERVER_DIRECTORY.parent / "dev" / "samples"
 # An optional directory beside the checkout, with a model mirror in models/ and evaluation sets in eval/.
 SHARED_DIRECTORY = SERVER_DIRECTORY.parent.parent / "shared"
 MODEL_MIRROR_DIRECTORY = SHARED_DIRECTORY / "models"
