@@ -7,7 +7,7 @@ from importlib.metadata import version
 from fastapi import Depends, FastAPI
 from fastapi.routing import APIRoute
 
-from lisan.dependencies import admit_client
+from lisan.dependencies import check_client
 from lisan.error_handlers import ErrorResponse, add_error_handlers
 from lisan.errors import ImageTooLargeError, RequestTooLargeError
 from lisan.health.router import router as health_router
@@ -21,7 +21,6 @@ from lisan.resources import create_resources
 from lisan.settings import Settings
 from lisan.translation.live_router import router as live_translation_router
 from lisan.translation.router import router as translation_router
-from lisan.translation.service import TranslationService
 
 # The largest batch fits even if JSON escapes each of its characters as a 12-byte surrogate pair.
 JSON_BODY_LIMIT = BodyLimit(256 * 1024, RequestTooLargeError)
@@ -34,7 +33,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = FastAPI(
         title="Lisan API",
         version=version("lisan-server"),
-        lifespan=_manage_services,
+        lifespan=_manage_connections,
         generate_unique_id_function=_get_operation_id,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         # FastAPI would hand exception messages, which may quote the user's text, to any OpenTelemetry provider.
@@ -46,18 +45,15 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(UnexpectedErrorMiddleware)
 
     for router in (translation_router, ocr_router, packs_router, rates_router):
-        app.include_router(router, dependencies=[Depends(admit_client)])
+        app.include_router(router, dependencies=[Depends(check_client)])
     app.include_router(health_router)
     app.include_router(live_translation_router)
     return app
 
 
 @asynccontextmanager
-async def _manage_services(app: FastAPI) -> AsyncIterator[None]:
-    with (
-        closing(app.state.resources) as resources,
-        closing(TranslationService(resources)) as app.state.translation_service,
-    ):
+async def _manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    with closing(app.state.resources) as resources:
         async with aclosing(RateLimiter(resources.settings)) as app.state.rate_limiter:
             yield
 

@@ -37,7 +37,7 @@ def open_session(resources: ResourcesDep) -> Iterator[Session]:
 SessionDep = Annotated[Session, Depends(open_session)]
 
 
-async def admit_client(
+async def check_client(
     connection: HTTPConnection, header_value: Annotated[str | None, Depends(_install_id_header)]
 ) -> None:
     """Require an install ID, and count the request against the rate limits."""
@@ -45,5 +45,9 @@ async def admit_client(
         install_id = UUID(header_value or "")
     except ValueError:
         raise InvalidInstallIdError("the X-Install-Id header must hold a UUID") from None
+    await check_rate_limits(connection, install_id)
+
+
+async def check_rate_limits(connection: HTTPConnection, install_id: UUID) -> None:
     rate_limiter: RateLimiter = connection.app.state.rate_limiter
     await rate_limiter.check_request(install_id, connection.client.host if connection.client else "")

@@ -1,8 +1,8 @@
 import os
 import signal
-import socket
 import subprocess
 import sys
+import threading
 import time
 from contextlib import ExitStack, closing
 
@@ -10,13 +10,20 @@ import pytest
 from click.testing import CliRunner
 from fastapi.testclient import TestClient
 
-from dev.isolation import create_isolated_settings, delete_redis_keys, install_local_model
+from dev.isolation import (
+    create_environment,
+    create_isolated_settings,
+    delete_redis_keys,
+    find_unused_port,
+    install_local_model,
+)
 from dev.settings import SERVER_DIRECTORY
 from lisan.app import create_app
 from lisan.cli import cli
 from lisan.database import Base
 from lisan.engine.catalog import get_catalog_model
 from lisan.resources import create_resources
+from lisan.translation.service import TranslationService
 
 INSTALL_ID = "7f3c9a2e-41d8-4b6a-9c05-2d1e8b7a6f10"
 
@@ -45,8 +52,10 @@ def resources(settings):
 
 
 @pytest.fixture
-def create_client(settings):
+def create_client(settings, monkeypatch):
     """Return a function that starts an API with the given setting overrides and returns its client."""
+    # Most tests need no model, and the others load theirs on demand.
+    monkeypatch.setattr(TranslationService, "preload_turkish", lambda _service: None)
     with ExitStack() as stack:
 
         def create_client(**overrides):
@@ -97,11 +106,10 @@ def start_process(settings):
     processes = []
 
     def start_process(*arguments, environment=None, **popen_options):
-        variables = {name.upper(): str(value) for name, value in settings if value is not None}
         process = subprocess.Popen(
             [sys.executable, *arguments],
             cwd=SERVER_DIRECTORY,
-            env=os.environ | variables | (environment or {}),
+            env=create_environment(settings) | (environment or {}),
             start_new_session=True,
             **popen_options,
         )
@@ -139,6 +147,24 @@ def wait_until():
 
 @pytest.fixture
 def unused_port():
-    with socket.socket() as probe:
-        probe.bind(("127.0.0.1", 0))
-        return probe.getsockname()[1]
+    return find_unused_port()
+
+
+@pytest.fixture
+def start_server():
+    """Return a function that runs a `socketserver` server in a thread until the test ends."""
+    with ExitStack() as stack:
+
+        def start_server(server):
+            stack.enter_context(server)
+            threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+            stack.callback(server.shutdown)
+            return server
+
+        yield start_server
+
+
+@pytest.fixture
+def long_redis_timeout(monkeypatch):
+    """Keep a busy machine from suspending the rate limits."""
+    monkeypatch.setattr("lisan.rate_limiter.REDIS_TIMEOUT_SECONDS", 10)

@@ -1,11 +1,15 @@
 """The engine's interface to the rest of the server."""
 
+import logging
 from collections.abc import Sequence
 
 from lisan.engine.cache import ModelCache
-from lisan.engine.catalog import CATALOG, CatalogModel, get_catalog_model
+from lisan.engine.catalog import CATALOG, CatalogModel, get_catalog_model, list_language_models
+from lisan.engine.errors import ModelFileError
 from lisan.engine.tasks import request_installation
 from lisan.resources import Resources
+
+logger = logging.getLogger(__name__)
 
 
 class TranslationEngine:
@@ -15,12 +19,18 @@ class TranslationEngine:
 
     def translate_sentences(self, sentences: Sequence[str], source: str, target: str) -> list[str]:
         """Translate with one model, so `source` or `target` must be English. Blocks the calling thread."""
-        if not sentences:
-            return []
         model = get_catalog_model(source, target)
         if not self._resources.model_store.is_installed(model):
             request_installation(self._resources, model)
         return self._cache.load_model(model).translate_sentences(sentences)
+
+    def load_installed_models(self, language: str) -> None:
+        """Load those models of `language` that are installed. A corrupt one is logged and skipped."""
+        for model in filter(self._resources.model_store.is_installed, list_language_models(language)):
+            try:
+                self._cache.load_model(model)
+            except ModelFileError as error:
+                logger.error("The %s model was not loaded: %s", model.direction, error)
 
     def list_available_models(self) -> list[CatalogModel]:
         """Return the models that are installed or can be installed."""

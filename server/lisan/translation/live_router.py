@@ -15,8 +15,8 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from lisan.cancellation import run_until_first_completed
+from lisan.dependencies import check_rate_limits
 from lisan.errors import InvalidInstallIdError, InvalidRequestError, LisanError, describe_validation_error
-from lisan.rate_limiter import RateLimiter
 from lisan.schemas import CamelCaseModel
 from lisan.translation.errors import IdleTimeoutError, MessageTooLargeError
 from lisan.translation.router import TranslationServiceDep
@@ -64,13 +64,11 @@ class LiveConnection:
             raise InvalidInstallIdError("installId in the first message must hold a UUID") from None
 
     async def _receive_requests(self, install_id: UUID) -> None:
-        rate_limiter: RateLimiter = self._websocket.app.state.rate_limiter
-        client = self._websocket.client
         while True:
             document = await self._receive_json()
             sequence_number = _validate_message(LiveEnvelope, document).sequence_number
             try:
-                await rate_limiter.check_request(install_id, client.host if client else "")
+                await check_rate_limits(self._websocket, install_id)
                 request = _validate_message(TranslateRequest, document)
             except LisanError as error:
                 await self._send_error(sequence_number, error)

@@ -1,8 +1,10 @@
 """The HTTP translation routes."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends, FastAPI, Request
 from starlette.requests import HTTPConnection
 
 from lisan.cancellation import cancel_on_disconnect
@@ -15,7 +17,15 @@ from lisan.translation.schemas import (
 )
 from lisan.translation.service import TranslationService
 
-router = APIRouter(tags=["translation"])
+
+@asynccontextmanager
+async def _manage_service(app: FastAPI) -> AsyncIterator[None]:
+    with closing(TranslationService(app.state.resources)) as app.state.translation_service:
+        app.state.translation_service.preload_turkish()
+        yield
+
+
+router = APIRouter(tags=["translation"], lifespan=_manage_service)
 
 
 async def get_translation_service(connection: HTTPConnection) -> TranslationService:

@@ -7,7 +7,7 @@ from typing import TypeVar
 
 from lisan.engine.service import TranslationEngine
 from lisan.executor import BoundedExecutor, OverloadedError
-from lisan.languages import ENGLISH
+from lisan.languages import ENGLISH, TURKISH
 from lisan.resources import Resources
 from lisan.translation.batch_plan import BatchPlan, plan_batch
 from lisan.translation.detection import detect_language, preload_detection_models
@@ -28,6 +28,8 @@ MAX_SHORT_REQUEST_LENGTH = 300
 MAX_PENDING_SHORT_REQUESTS_PER_THREAD = 64
 MAX_PENDING_LONG_REQUESTS_PER_THREAD = 8
 TIMEOUT_SECONDS = 30
+# No phrase or glossary entry matches this sentence, so it passes through every step of the text pipeline.
+WARM_UP_SENTENCE = "Kardesim yarin geliyor."
 
 
 class TranslationService:
@@ -35,7 +37,6 @@ class TranslationService:
 
     def __init__(self, resources: Resources) -> None:
         self._engine = TranslationEngine(resources)
-        preload_detection_models()
         thread_count = resources.settings.translation_thread_count
         self._short_executor = BoundedExecutor(
             thread_count, thread_count * MAX_PENDING_SHORT_REQUESTS_PER_THREAD, "short translation"
@@ -43,6 +44,12 @@ class TranslationService:
         self._long_executor = BoundedExecutor(
             thread_count, thread_count * MAX_PENDING_LONG_REQUESTS_PER_THREAD, "long translation", is_low_priority=True
         )
+
+    def preload_turkish(self) -> None:
+        """Load what the first Turkish request would wait for: detection, the text data and the installed models."""
+        preload_detection_models()
+        translate_texts([WARM_UP_SENTENCE], TURKISH, ENGLISH, lambda sentences, _source, _target: list(sentences))
+        self._engine.load_installed_models(TURKISH)
 
     async def translate_text(self, request: TranslateRequest) -> TranslateResponse:
         return await self._run_in_executor(partial(self._translate_text, request), len(request.text))
