@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, ValidationInfo, field_validator, mod
 
 from lisan.languages import parse_language_code
 from lisan.schemas import CamelCaseModel
+from lisan.text.normalization import normalize_text
 from lisan.translation.errors import BlankTextError, IdenticalLanguagesError, TextTooLongError, TooManyTextsError
 
 MAX_TEXT_LENGTH = 5_000
@@ -110,5 +111,5 @@ class LanguagesResponse(CamelCaseModel):
 def _validate_length(text: str, field_name: str, max_length: int) -> None:
     if len(text) > max_length:
         raise TextTooLongError(f"{field_name} has {len(text)} characters; the limit is {max_length}")
-    if not text.strip():
+    if not normalize_text(text).strip():
         raise BlankTextError(f"{field_name} is blank")
