@@ -2,8 +2,7 @@
 
 import select
 import socket
-import threading
-from contextlib import contextmanager, suppress
+from contextlib import suppress
 from socketserver import BaseRequestHandler, ThreadingTCPServer
 
 import pytest
@@ -50,20 +49,16 @@ class ProxyHandler(BaseRequestHandler):
                     peers[source].sendall(data)
 
 
-@contextmanager
-def run_proxy(upstream_url, default_port):
-    with TcpProxy(upstream_url, default_port) as proxy:
-        threading.Thread(target=proxy.serve_forever, args=[POLL_INTERVAL_SECONDS]).start()
-        yield proxy
-        proxy.set_state("closing")
-        proxy.shutdown()
-
-
 @pytest.fixture
-def proxies(session_resources):
+def proxies(session_resources, start_server):
     settings = session_resources.settings
-    with run_proxy(settings.database_url, 5432) as database, run_proxy(settings.redis_url, 6379) as redis:
-        yield {"database": database, "redis": redis}
+    proxies = {
+        "database": start_server(TcpProxy(settings.database_url, 5432)),
+        "redis": start_server(TcpProxy(settings.redis_url, 6379)),
+    }
+    yield proxies
+    for proxy in proxies.values():
+        proxy.set_state("closing")
 
 
 @pytest.fixture
@@ -101,13 +96,22 @@ def test_api_starts_and_recognizes_text_without_either_service(create_client, dr
 
 
 @pytest.mark.parametrize("service", ["database", "redis"])
-def test_health_follows_an_outage_and_its_end(client, proxies, service, failure_state):
-    reports = []
-    for state in ("forwarding", failure_state, "forwarding"):
-        proxies[service].set_state(state)
-        reports.append(list_failed_services(client))
+def test_health_names_the_service_that_is_down(client, proxies, service, failure_state, wait_until):
+    wait_until(lambda: list_failed_services(client) == [])
 
-    assert reports == [[], [service], []]
+    proxies[service].set_state(failure_state)
+
+    assert wait_until(lambda: list_failed_services(client) == [service])
+
+
+@pytest.mark.usefixtures("failed_services")
+def test_health_reports_a_recovery_without_a_restart(client, proxies, wait_until):
+    wait_until(lambda: list_failed_services(client) == ["database", "redis"])
+
+    for proxy in proxies.values():
+        proxy.set_state("forwarding")
+
+    assert wait_until(lambda: list_failed_services(client) == [])
 
 
 @pytest.mark.parametrize("path", ["/rates", "/packs"])

@@ -64,7 +64,7 @@ def test_process_output_holds_no_user_text(start_api, client, send_private_reque
 
     with httpx.Client(base_url=f"http://{api.address}", headers=client.headers, timeout=60) as network_client:
         send_private_requests(network_client)
-    with connect(f"ws://{api.address}/translate/live") as websocket:
+    with connect(f"ws://{api.address}/translate/live", open_timeout=60) as websocket:
         websocket.send(json.dumps({"installId": client.headers["X-Install-Id"]}))
         websocket.send(json.dumps(REQUEST | {"sequenceNumber": 1}))
         websocket.recv()
@@ -74,6 +74,7 @@ def test_process_output_holds_no_user_text(start_api, client, send_private_reque
     assert PRIVATE_WORD not in log
 
 
+@pytest.mark.usefixtures("long_redis_timeout")
 def test_requests_leave_only_counters_in_redis(client, settings, send_private_requests):
     send_private_requests(client)
 

@@ -1,6 +1,5 @@
 import gzip
 import hashlib
-import threading
 from functools import partial
 from http.server import SimpleHTTPRequestHandler, ThreadingHTTPServer
 
@@ -89,12 +88,10 @@ class MirrorRequestHandler(SimpleHTTPRequestHandler):
 
 
 @pytest.fixture
-def mirror_server(mirror_directory):
+def mirror_server(mirror_directory, start_server):
     """Serve `mirror_directory` on loopback at `url`, with `extra_headers`, and record the `requested_paths`."""
-    with ThreadingHTTPServer(("127.0.0.1", 0), partial(MirrorRequestHandler, directory=mirror_directory)) as server:
-        server.url = f"http://127.0.0.1:{server.server_port}/"
-        server.requested_paths = []
-        server.extra_headers = {}
-        threading.Thread(target=server.serve_forever, args=[0.01]).start()
-        yield server
-        server.shutdown()
+    server = ThreadingHTTPServer(("127.0.0.1", 0), partial(MirrorRequestHandler, directory=mirror_directory))
+    server.url = f"http://127.0.0.1:{server.server_port}/"
+    server.requested_paths = []
+    server.extra_headers = {}
+    return start_server(server)

@@ -109,4 +109,9 @@ def test_installs_after_a_killed_installation(interrupted_model, source, store):
     install_model(interrupted_model, source, store)
 
     assert translate_word(interrupted_model, store) == ["one"]
+
+
+def test_removes_the_staging_directory_of_a_killed_installation(interrupted_model, source, store):
+    install_model(interrupted_model, source, store)
+
     assert list_directories(store) == [store.get_model_directory(interrupted_model)]

@@ -83,7 +83,7 @@ def test_reports_a_failed_job_as_unavailable(offer_model, mirror_directory, work
     assert get_error(retry_translation()) == UNAVAILABLE
 
 
-def test_stops_the_waiting_when_no_worker_takes_the_job(offer_model, monkeypatch, retry_translation):
+def test_reports_a_job_that_times_out_as_unavailable(offer_model, monkeypatch, retry_translation):
     offer_model()
     monkeypatch.setattr("lisan.engine.tasks.PREPARATION_TIMEOUT_SECONDS", 0.2)
 
@@ -111,3 +111,9 @@ def test_lists_installed_and_installable_languages(client, offer_model, model_di
     offer_model("en", "it")
 
     assert client.get("/languages").json() == {"sources": ["de", "en"], "targets": ["en", "it"]}
+
+
+def test_health_lists_only_the_installed_models(client, offer_model, model_directory):
+    offer_model("en", "it")
+
+    assert client.get("/health").json()["installedModels"] == ["de-en"]

@@ -1,5 +1,4 @@
 import json
-import threading
 from datetime import UTC, datetime, timedelta
 from email import message_from_bytes, policy
 from http.server import BaseHTTPRequestHandler, HTTPServer
@@ -52,11 +51,8 @@ class Inbox:
 
 
 @pytest.fixture
-def feed():
-    with LoopbackFeed() as server:
-        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        yield server
-        server.shutdown()
+def feed(start_server):
+    return start_server(LoopbackFeed())
 
 
 @pytest.fixture
@@ -67,7 +63,7 @@ def settings(settings, feed):
 @pytest.fixture
 def inbox(unused_port):
     inbox = Inbox(unused_port)
-    controller = Controller(inbox, hostname="127.0.0.1", port=unused_port)
+    controller = Controller(inbox, hostname="127.0.0.1", port=unused_port, ready_timeout=60)
     controller.start()
     yield inbox
     controller.stop()

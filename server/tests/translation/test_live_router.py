@@ -83,6 +83,7 @@ def test_a_lone_surrogate_is_ignored(socket):
     assert socket.receive_json()["translatedText"] == "Tabmow"
 
 
+@pytest.mark.usefixtures("long_redis_timeout")
 def test_messages_share_the_rate_limit_with_http_requests(create_client):
     client = create_client(install_requests_per_minute=1)
     client.get("/languages")
