@@ -1,6 +1,5 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-import os
 from pathlib import Path
 from typing import Literal
 
@@ -37,7 +36,8 @@ class Settings(BaseSettings):
     """A base URL, or a directory with the same layout."""
     model_cache_size: PositiveInt = 8
     """The number of translation directions that one process keeps in memory."""
-    translation_thread_count: PositiveInt = os.cpu_count() or 1
+    translation_thread_count: PositiveInt = 2
+    """The threads of one process for short texts, and again for long ones. Each core has its own process."""
 
     ocr_thread_count: PositiveInt = 1
     """The number of images that one process recognizes at a time."""
