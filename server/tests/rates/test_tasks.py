@@ -1,6 +1,7 @@
 """The refresh job in a real Celery worker."""
 
 from datetime import UTC, datetime, timedelta
+from unittest.mock import Mock
 
 from celery.beat import Service
 
@@ -50,6 +51,16 @@ def test_failed_job_mails_the_operator_after_24_hours(resources, feed, inbox, st
     resources.celery.send_task(REFRESH_TASK_NAME)
 
     assert wait_until(lambda: inbox.messages)[0]["Subject"] == "Lisan cannot refresh its exchange rates"
+
+
+def test_unexpected_error_counts_as_a_failed_refresh(resources, inbox, monkeypatch):
+    resources.settings.smtp = inbox.settings
+    start_outage_yesterday(resources)
+    monkeypatch.setattr(resources.rate_feed, "fetch_rates", Mock(side_effect=ValueError))
+
+    create_worker(resources).tasks[REFRESH_TASK_NAME].apply()
+
+    assert len(inbox.messages) == 1
 
 
 def test_successful_job_ends_the_outage(resources, start_worker, wait_until):
