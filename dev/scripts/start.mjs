@@ -6,10 +6,14 @@ import { createServer } from 'node:net';
 import concurrently from 'concurrently';
 
 const PORTS = { api: 8000, metro: 8081, preview: 5173 };
-const PREPARATION_TIMEOUT_MS = 180_000;
-const SERVER_COMMAND = 'poetry -C server run python -m dev';
+const SERVER_DIRECTORY = 'server';
+const STEP_TIMEOUT_MS = 180_000;
 
-await checkPrerequisites();
+const pythonPath = findServerPython();
+await checkPorts();
+if (!runServerCommand('prepare-database')) {
+  exitWithError('The database could not be prepared.');
+}
 const hasRedis = runOptionalStep(
   'check-redis',
   'Without Redis there are no background jobs and no rate limits.',
@@ -34,36 +38,57 @@ API docs         http://127.0.0.1:${PORTS.api}/docs
 Metro            http://127.0.0.1:${PORTS.metro}  (for npm run android and npm run ios)
 `);
 
-const commands = {
-  api: `poetry -C server run uvicorn --factory dev.app:create_dev_app --port ${PORTS.api} --reload --reload-dir lisan`,
-  ...(hasRedis && {
-    worker: `${SERVER_COMMAND} celery worker --beat --concurrency 2`,
-  }),
-  packs: `${SERVER_COMMAND} build-packs --all`,
-  metro: `react-native start --host 127.0.0.1 --port ${PORTS.metro} --no-interactive`,
-  preview: `vite --config dev/preview/vite.config.mjs --port ${PORTS.preview} --clearScreen false`,
-};
 const { result } = concurrently(
-  Object.entries(commands).map(([name, command]) => ({ name, command })),
+  [
+    describeServerProcess(
+      'api',
+      `uvicorn --factory dev.app:create_dev_app --port ${PORTS.api} --reload --reload-dir lisan`,
+    ),
+    hasRedis &&
+      describeServerProcess(
+        'worker',
+        'dev celery worker --beat --concurrency 2',
+      ),
+    describeServerProcess('packs', 'dev build-packs --all'),
+    {
+      name: 'metro',
+      command: `react-native start --host 127.0.0.1 --port ${PORTS.metro} --no-interactive`,
+    },
+    {
+      name: 'preview',
+      command: `vite --config dev/preview/vite.config.mjs --port ${PORTS.preview} --clearScreen false`,
+    },
+  ].filter(Boolean),
   { prefix: 'name', prefixColors: 'auto', killOthersOn: ['failure'] },
 );
 await result.catch(() =>
   exitWithError('A process failed. Its output is above.'),
 );
 
-async function checkPrerequisites() {
-  if (!runCommand('poetry --version', 'ignore')) {
+function findServerPython() {
+  const { error, status, stdout } = spawnSync(
+    'poetry',
+    ['env', 'info', '--executable'],
+    { cwd: SERVER_DIRECTORY, encoding: 'utf8' },
+  );
+  if (error) {
     exitWithError(
       'Poetry is missing. Install Python 3.11 or later, and Poetry 2.2 or later.',
     );
   }
+  const executablePath = stdout.trim();
   if (
-    !runCommand(`${SERVER_COMMAND} --help`, ['ignore', 'ignore', 'inherit'])
+    status !== 0 ||
+    spawnSync(executablePath, ['-c', 'import lisan']).status !== 0
   ) {
     exitWithError(
       "The server's packages are missing. Run `poetry -C server install`.",
     );
   }
+  return executablePath;
+}
+
+async function checkPorts() {
   for (const [name, port] of Object.entries(PORTS)) {
     const server = createServer().listen(port, '127.0.0.1');
     await once(server, 'listening').catch(() =>
@@ -71,27 +96,34 @@ async function checkPrerequisites() {
     );
     server.close();
   }
-  if (!runCommand(`${SERVER_COMMAND} prepare-database`, 'inherit')) {
-    exitWithError('The database could not be prepared.');
-  }
 }
 
-function runOptionalStep(subcommand, consequence) {
-  const hasSucceeded = runCommand(`${SERVER_COMMAND} ${subcommand}`, 'inherit');
+function runOptionalStep(command, consequence) {
+  const hasSucceeded = runServerCommand(command);
   if (!hasSucceeded) {
     console.warn(`Warning: ${consequence}`);
   }
   return hasSucceeded;
 }
 
-function runCommand(command, stdio) {
-  const [program, ...programArguments] = command.split(' ');
+function runServerCommand(command) {
+  const options = {
+    cwd: SERVER_DIRECTORY,
+    stdio: 'inherit',
+    timeout: STEP_TIMEOUT_MS,
+  };
   return (
-    spawnSync(program, programArguments, {
-      stdio,
-      timeout: PREPARATION_TIMEOUT_MS,
-    }).status === 0
+    spawnSync(pythonPath, ['-m', 'dev', ...command.split(' ')], options)
+      .status === 0
   );
+}
+
+function describeServerProcess(name, moduleCommand) {
+  return {
+    name,
+    command: `"${pythonPath}" -m ${moduleCommand}`,
+    cwd: SERVER_DIRECTORY,
+  };
 }
 
 function exitWithError(message) {

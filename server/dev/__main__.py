@@ -1,5 +1,7 @@
 """`python -m dev`: the `lisan` command with development defaults, and the commands that only developers need."""
 
+import sys
+
 import click
 import psycopg
 from redis import RedisError
@@ -39,7 +41,7 @@ def check_redis(resources: Resources) -> None:
 def check_tesseract(resources: Resources) -> None:
     """Exit with status 1 if Tesseract lacks the data of a language that needs it."""
     if missing_languages := list_missing_languages(resources.settings):
-        raise click.ClickException(f"Tesseract has no data for: {', '.join(missing_languages)}")
+        sys.exit(f"Tesseract has no data for: {', '.join(missing_languages)}")
 
 
 cli(obj=create_dev_resources(DevSettings()))
