@@ -14,7 +14,7 @@ register_heif_opener(decode_threads=1)
 
 # Each limit keeps its decoder under about 200 MB. Baseline JPEG decodes at a reduced scale; WebP holds four copies.
 MAX_PIXEL_COUNTS = {"JPEG": 52_000_000, "MPO": 52_000_000, "HEIF": 25_000_000, "PNG": 17_000_000, "WEBP": 13_000_000}
-MAX_PROGRESSIVE_JPEG_PIXEL_COUNT = 25_000_000
+MAX_PROGRESSIVE_JPEG_PIXEL_COUNT = 17_000_000
 FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_SIDE_LENGTH = 2048
 SIDEWAYS_EXIF_ORIENTATIONS = {5, 6, 7, 8}

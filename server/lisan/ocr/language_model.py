@@ -11,6 +11,7 @@ from lisan.languages import TURKISH
 from lisan.text.glossary import load_glossary
 from lisan.text.spelling import to_turkish_lower_case
 
+WORDFREQ_CODES = {"bs": "sh", "hr": "sh", "tl": "fil"}
 NGRAM_LENGTH = 5
 BOUNDARY = " "
 SMOOTHING_COUNT = 6
@@ -41,6 +42,8 @@ class LanguageModel:
 
     def score_last_letter(self, prefix: str) -> float:
         """Return the score of the last letter of `prefix`, given the letters before it."""
+        if not self._frequencies:
+            return 0
         ngram = self._to_lower_case(BOUNDARY + prefix)[-NGRAM_LENGTH:]
         probability = UNIFORM_PROBABILITY
         for start in reversed(range(len(ngram))):
@@ -58,8 +61,8 @@ class LanguageModel:
 
 @lru_cache(maxsize=4)
 def load_language_model(language: str) -> LanguageModel:
-    """Load the model of `language`. Without a word list, it rates all letters alike."""
-    path = wordfreq.available_languages("small").get(language)
+    """Load the model of `language`. Without a word list, it scores every letter as typical."""
+    path = wordfreq.available_languages("small").get(WORDFREQ_CODES.get(language, language))
     frequencies: dict[str, float] = {}
     for index, words in enumerate(wordfreq.read_cBpack(path) if path else []):
         frequencies |= dict.fromkeys(filter(str.isalpha, words), wordfreq.cB_to_freq(-index))

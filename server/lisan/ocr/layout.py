@@ -8,6 +8,7 @@ from itertools import product
 from lisan.ocr.geometry import Rectangle, enclose_rectangles, normalize_angle
 from lisan.ocr.lines import Line
 from lisan.ocr.paragraphs import split_into_paragraphs
+from lisan.ocr.perspective import align_with_prices
 from lisan.ocr.reading_order import sort_in_reading_order
 
 # Distances are in line heights.
@@ -22,14 +23,14 @@ MIN_RELIABLE_ASPECT_RATIO = 4
 
 def group_into_blocks(lines: Sequence[Line], page_angle: float) -> list[list[Line]]:
     """Return the blocks in reading order. A price is its own block, directly after the item on its row."""
-    lines = _straighten_short_lines(lines)
+    lines = sorted(_straighten_short_lines(lines), key=lambda line: line.rectangle.get_bounds(page_angle).top)
     items = [line for line in lines if not line.is_price]
     all_prices = [line for line in lines if line.is_price]
     prices_by_item = _assign_prices(all_prices, items)
     assigned_prices = {price for prices in prices_by_item.values() for price in prices}
     rows = [[[price]] for price in all_prices if price not in assigned_prices]
 
-    for stack in _create_stacks(items, set(prices_by_item), page_angle):
+    for stack in _create_stacks(items, set(prices_by_item)):
         for paragraph in split_into_paragraphs(stack):
             prices = sorted(
                 prices_by_item.get(paragraph[-1], []), key=lambda line: line.rectangle.get_bounds(page_angle)
@@ -62,9 +63,10 @@ def _straighten_short_lines(lines: Sequence[Line]) -> list[Line]:
 
 def _assign_prices(prices: Sequence[Line], items: Sequence[Line]) -> dict[Line, list[Line]]:
     """Give each price to the nearest item on its left. An item takes at most one price from each column."""
+    aligned_rectangles = align_with_prices([item.rectangle for item in items], [price.rectangle for price in prices])
     distances = {}
-    for item, price in product(items, prices):
-        x, y = item.rectangle.get_offset(price.rectangle)
+    for (item, aligned_rectangle), price in product(zip(items, aligned_rectangles, strict=True), prices):
+        x, y = aligned_rectangle.get_offset(price.rectangle)
         row_height = max(item.rectangle.height, price.rectangle.height)
         if x > item.rectangle.width / 2 and abs(y) < MAX_ROW_OFFSET * row_height:
             # Left edges are compared, so that a long item on an adjacent row is not nearer than a short one.
@@ -80,10 +82,10 @@ def _assign_prices(prices: Sequence[Line], items: Sequence[Line]) -> dict[Line, 
     return prices_by_item
 
 
-def _create_stacks(lines: Sequence[Line], priced_lines: set[Line], page_angle: float) -> list[list[Line]]:
-    """Chain the lines that lie directly below one another. A line with a price ends its chain."""
+def _create_stacks(lines: Sequence[Line], priced_lines: set[Line]) -> list[list[Line]]:
+    """Stack `lines`, sorted from top to bottom, that lie directly below one another. A priced line ends its stack."""
     stacks: list[list[Line]] = []
-    for line in sorted(lines, key=lambda line: line.rectangle.get_bounds(page_angle).top):
+    for line in lines:
         open_stacks = (stack for stack in reversed(stacks) if stack[-1] not in priced_lines)
         if stack := next(
             (stack for stack in open_stacks if _is_directly_below(stack[-1].rectangle, line.rectangle)), None

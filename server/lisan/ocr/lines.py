@@ -52,13 +52,6 @@ def create_lines(rectangle: Rectangle, words: Sequence[Word]) -> list[Line]:
     ]
 
 
-def unify_lira_signs(lines: list[Line]) -> list[Line]:
-    """Read "18t" as lira if other prices in the image are. In small type, the two symbols look the same."""
-    if not any("₺" in line.text for line in lines):
-        return lines
-    return [Line(regex.sub(r"(?<=\d) ?t\b", " ₺", line.text), line.rectangle) for line in lines]
-
-
 def _format_text(words: Sequence[Word]) -> str:
     # The recognizer is unreliable about the space before a lira sign.
     return regex.sub(r"(?<=\d)₺", " ₺", join_words(words))

@@ -19,7 +19,7 @@ DISTINCTIVE_SPELLING = regex.compile(r"\w{5}|[ÇçĞğŞş]")
 # PP-OCR reads other scripts as Latin lookalikes with high confidence, but rarely as long, real words.
 UNKNOWN_WORD_FACTOR = 0.65
 SHORT_WORD_FACTOR = 0.85
-# How much the rest of the line counts towards the choice for one word.
+# The weight of the whole line in the choice for one word.
 LINE_WEIGHT = 0.5
 MIN_CONFIDENCE = 0.5
 
@@ -30,29 +30,30 @@ class MixedScriptRecognizer:
         self._tesseract = tesseract
 
     def read_words(self, crop: MatLike) -> list[Word]:
-        """Return the more credible reading of each part of the line, from left to right."""
+        """Return the more probable reading of each part of the line, from left to right."""
         paddle_words = self._paddle.read_words(crop)
         tesseract_words = self._select_tesseract_words(self._tesseract.read_words(crop), paddle_words)
         if tesseract_words and _remove_overlapping(paddle_words, tesseract_words):
-            # PP-OCR omits letters beside a script that it does not know.
-            paddle_words = self._paddle.read_words(_erase_words(crop, tesseract_words))
+            # PP-OCR omits letters beside a script that its alphabet lacks.
+            paddle_words = self._paddle.read_words(_mask_words(crop, tesseract_words))
         return sorted(tesseract_words + _remove_overlapping(paddle_words, tesseract_words), key=lambda word: word.start)
 
     def _select_tesseract_words(self, words: Sequence[Word], paddle_words: Sequence[Word]) -> list[Word]:
-        factors = {word: self._rate_credibility(word.text) for word in paddle_words}
-        rivals = [replace(word, confidence=word.confidence * factor) for word, factor in factors.items()]
-        credible_rivals = [word for word, factor in factors.items() if factor == 1]
+        factors = {word: self._get_confidence_factor(word.text) for word in paddle_words}
+        alternatives = [replace(word, confidence=word.confidence * factor) for word, factor in factors.items()]
+        reliable_alternatives = [word for word, factor in factors.items() if factor == 1]
         candidates = [
             word for word in words if TESSERACT_CHARACTER.search(word.text) and not MISPLACED_SYMBOL.search(word.text)
         ]
-        advantage = LINE_WEIGHT * (_measure_coverage(candidates) - _measure_coverage(credible_rivals))
+        line_bias = LINE_WEIGHT * (_measure_coverage(candidates) - _measure_coverage(reliable_alternatives))
         return [
             word
             for word in candidates
-            if word.confidence + advantage > max(MIN_CONFIDENCE, get_mean_confidence(_find_overlapping(word, rivals)))
+            if word.confidence + line_bias
+            > max(MIN_CONFIDENCE, get_mean_confidence(_find_overlapping(word, alternatives)))
         ]
 
-    def _rate_credibility(self, text: str) -> float:
+    def _get_confidence_factor(self, text: str) -> float:
         if AMOUNT.fullmatch(text):
             return 1
         if not any(map(self._paddle.is_known_word, regex.findall(r"\w{2,}", text))):
@@ -60,7 +61,7 @@ class MixedScriptRecognizer:
         return 1 if DISTINCTIVE_SPELLING.search(text) else SHORT_WORD_FACTOR
 
 
-def _erase_words(crop: MatLike, words: Sequence[Word]) -> MatLike:
+def _mask_words(crop: MatLike, words: Sequence[Word]) -> MatLike:
     width = crop.shape[1]
     result = crop.copy()
     for word in words:

@@ -12,7 +12,8 @@ from lisan.ocr.detection import detect_lines
 from lisan.ocr.geometry import Rectangle, crop_rectangle, normalize_angle
 from lisan.ocr.images import decode_image
 from lisan.ocr.layout import enclose_block, group_into_blocks
-from lisan.ocr.lines import Line, create_lines, unify_lira_signs
+from lisan.ocr.lines import Line, create_lines
+from lisan.ocr.lira_sign import unify_lira_signs
 from lisan.ocr.mixed_scripts import MixedScriptRecognizer
 from lisan.ocr.orientation import find_page_angle, orient_line
 from lisan.ocr.paddle import PaddleRecognizer
@@ -22,7 +23,7 @@ from lisan.ocr.tesseract import TESSERACT_NAMES, TesseractRecognizer
 from lisan.ocr.words import Word
 from lisan.settings import Settings
 
-# The app stops waiting after this time, so further work on one image would only delay the others.
+# This is the app's request timeout, so further work on one image would only delay the others.
 MAX_CPU_SECONDS = 30
 
 
@@ -53,7 +54,7 @@ def _read_lines(pixels: MatLike, read_crop: Callable[[MatLike], list[Word]]) -> 
     page_angle = find_page_angle(areas, read_words)
     rectangles = [orient_line(area, page_angle, read_words) for area in areas]
     lines = [line for rectangle in rectangles for line in create_lines(rectangle, read_words(rectangle))]
-    # Wheels and poles resemble digits. A single digit is credible only beside other text.
+    # Wheels and poles resemble digits. A single digit is accepted only beside other text.
     has_text = any(len(line.text) > 1 or not line.text.isdigit() for line in lines)
     return unify_lira_signs(lines) if has_text else [], page_angle
 

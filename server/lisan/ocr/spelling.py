@@ -13,8 +13,10 @@ from lisan.ocr.language_model import LanguageModel
 
 BEAM_WIDTH = 8
 MAX_SCORE_GAP = 6
+MIN_RELATIVE_PROBABILITY = 1e-4
 LANGUAGE_MODEL_WEIGHT = 0.7
-MIXED_CASE = regex.compile(r"\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}")
+# The exception keeps names such as iPhone, whose capital cannot be a misread lower-case letter.
+MIXED_CASE = regex.compile(r"\p{Ll}(?![ABDEFGHLMNPQRT](?:\p{Ll}|$))\p{Lu}|\p{Lu}{2}\p{Ll}")
 MIXED_CASE_PENALTY = 7
 LANGUAGE_SWITCH_PENALTY = 2.5
 
@@ -44,12 +46,22 @@ class _PrefixScorer:
 
 def choose_spellings(words: Sequence[Sequence[Frame]], models: Sequence[LanguageModel]) -> list[str]:
     """Spell the `words` of one line, preferring one language for all of them."""
+    words = [[_select_word_characters(frame) for frame in frames] for frames in words]
     spellings_by_model = [[_search_spelling(frames, model) for frames in words] for model in models]
     line_spellings = max(spellings_by_model, key=lambda spellings: sum(spelling.score for spelling in spellings))
     return [
         max(Spelling(preferred.score + LANGUAGE_SWITCH_PENALTY, preferred.text), *alternatives).text
         for preferred, *alternatives in zip(line_spellings, *spellings_by_model, strict=True)
     ]
+
+
+def _select_word_characters(frame: Frame) -> Frame:
+    """Remove punctuation, and the candidates that no language model could make the best."""
+    candidates = {
+        character: value for character, value in frame.items() if character.isalnum() or not character.strip()
+    }
+    min_probability = MIN_RELATIVE_PROBABILITY * max(candidates.values())
+    return {character: value for character, value in candidates.items() if value >= min_probability}
 
 
 def _search_spelling(frames: Sequence[Frame], model: LanguageModel) -> Spelling:
@@ -60,8 +72,6 @@ def _search_spelling(frames: Sequence[Frame], model: LanguageModel) -> Spelling:
         extensions: dict[tuple[str, str], float] = defaultdict(float)
         total_probability = sum(beams.values())
         for character, character_probability in frame.items():
-            if character.strip() and not character.isalnum():
-                continue
             for (prefix, last_character), probability in beams.items():
                 text = prefix if character == last_character else prefix + character
                 extensions[text, character] += probability * character_probability / total_probability
@@ -75,7 +85,7 @@ def _search_spelling(frames: Sequence[Frame], model: LanguageModel) -> Spelling:
     for (text, _), probability in beams.items():
         probabilities[text] += probability
     return max(
-        Spelling(_combine_scores(text, probability, scorer.score_prefix(f"{text} ")), text)
+        Spelling(_combine_scores(f"{text} ", probability, scorer.score_prefix(f"{text} ")), text)
         for text, probability in probabilities.items()
     )
 

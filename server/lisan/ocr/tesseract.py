@@ -116,9 +116,9 @@ def _join_fragments(fragments: Sequence[Word], line_text: str) -> list[Word]:
 
 
 def _convert_to_black_on_white(line: MatLike) -> MatLike:
-    """Remove the background, including shadows, which Tesseract's global threshold would turn into ink."""
+    """Remove the background, including shadows, which Tesseract's global threshold would classify as foreground."""
     gray = cv2.cvtColor(line, cv2.COLOR_BGR2GRAY)
     # The top and bottom rows are mostly background.
     operation = cv2.MORPH_TOPHAT if gray[[0, 1, -2, -1]].mean() < gray.mean() else cv2.MORPH_BLACKHAT
-    ink = cv2.morphologyEx(gray, operation, np.ones((INPUT_HEIGHT // 2, INPUT_HEIGHT // 2), np.uint8))
-    return np.interp(ink, np.percentile(ink, (40, 99)), (255, 0)).astype(np.uint8)
+    foreground = cv2.morphologyEx(gray, operation, np.ones((INPUT_HEIGHT // 2, INPUT_HEIGHT // 2), np.uint8))
+    return np.interp(foreground, np.percentile(foreground, (40, 99)), (255, 0)).astype(np.uint8)

@@ -36,5 +36,5 @@ def get_mean_confidence(words: Sequence[Word]) -> float:
 
 
 def score_reading(words: Sequence[Word]) -> float:
-    """Rank alternative readings of one area. A few certain characters outweigh many doubtful ones."""
+    """Score one reading of an area. A few high-confidence characters outweigh many low-confidence ones."""
     return sum(word.confidence**4 * len(word.text) for word in words)

@@ -32,9 +32,9 @@ def test_each_color_mode_keeps_its_brightness(mode, color, image_format):
     assert get_corner_color(encode_image(Image.new(mode, (64, 64), color), image_format)) == [128, 128, 128]
 
 
-@pytest.mark.parametrize(("ink", "expected_background"), [("black", [255, 255, 255]), ("white", [0, 0, 0])])
-def test_transparency_becomes_a_background_that_contrasts_with_the_text(ink, expected_background):
-    image = draw_page("Giriş", ink=ink, paper=(0, 0, 0, 0), mode="RGBA")
+@pytest.mark.parametrize(("text_color", "expected_background"), [("black", [255, 255, 255]), ("white", [0, 0, 0])])
+def test_transparency_becomes_a_background_that_contrasts_with_the_text(text_color, expected_background):
+    image = draw_page("Giriş", text_color=text_color, background_color=(0, 0, 0, 0), mode="RGBA")
 
     assert get_corner_color(encode_image(image)) == expected_background
 

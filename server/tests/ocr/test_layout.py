@@ -1,17 +1,8 @@
 import pytest
 
-from lisan.ocr.geometry import Rectangle
 from lisan.ocr.layout import group_into_blocks
-from lisan.ocr.lines import Line, unify_lira_signs
 from lisan.ocr.paragraphs import join_lines
-
-
-def create_column(*texts, left=0, top=0, height=40):
-    """Return left-aligned lines, 50 pixels apart."""
-    return [
-        Line(text, Rectangle(left + 10 * len(text), top + 50 * index, 20 * len(text), height, 0))
-        for index, text in enumerate(texts)
-    ]
+from tests.ocr.generated_lines import create_column
 
 
 def get_block_texts(lines):
@@ -64,8 +55,12 @@ def test_a_dish_takes_one_price_from_a_misaligned_column():
     assert get_block_texts(create_column("Pide", "Mantı") + prices) == ["Pide", "200", "Mantı", "250"]
 
 
-def test_t_after_a_number_is_lira_beside_other_lira_prices():
-    assert get_block_texts(unify_lira_signs(create_column("20 ₺", "18t"))) == ["20 ₺", "18 ₺"]
+@pytest.mark.parametrize(("top", "spacing"), [(-40, 70), (35, 38), (30, 50)])
+def test_prices_follow_their_dishes_when_rows_converge_or_tilt(top, spacing):
+    dishes = create_column("Pide", "Mantı", "Ayran", "Salep")
+    prices = create_column("200", "250", "40", "90", left=900, top=top, spacing=spacing)
+
+    assert get_block_texts(dishes + prices) == ["Pide", "200", "Mantı", "250", "Ayran", "40", "Salep", "90"]
 
 
 def test_menu_columns_are_read_one_after_the_other_below_their_heading():

@@ -9,6 +9,10 @@ NOTICE_ROWS = ("Bu alanda sigara içmek ya-", "saktır ve cezası vardır.")
 NOTICE_TEXT = "Bu alanda sigara içmek yasaktır ve cezası vardır."
 
 
+def draw_rotated_notice(angle):
+    return draw_page(*NOTICE_ROWS).rotate(-angle, Image.Resampling.BICUBIC, expand=True, fillcolor="white")
+
+
 @pytest.mark.parametrize("font_name", ["NotoSans-Regular", "NotoSerif-Bold"])
 @pytest.mark.parametrize("text", ["İmam bayıldı", "Izgara köfte", "AĞIZ VE DİŞ SAĞLIĞI", "Çiğ köfte dürüm", "Çay"])
 def test_turkish_letters_are_exact(read_texts, text, font_name):
@@ -17,6 +21,15 @@ def test_turkish_letters_are_exact(read_texts, text, font_name):
 
 def test_english_capitals_gain_no_turkish_marks(read_texts):
     assert read_texts(draw_page("THIS IS GRILLED FISH")) == ["THIS IS GRILLED FISH"]
+
+
+@pytest.mark.parametrize("text", ["iPhone and WiFi", "Isaac Simmons", "CHICAGO ILLINOIS"])
+def test_foreign_names_keep_their_spelling(read_texts, text):
+    assert read_texts(draw_page(text)) == [text]
+
+
+def test_a_long_line_keeps_its_final_price(read_texts):
+    assert read_texts(draw_page("Yetişkinler için giriş ücreti 1100 ₺")) == ["Yetişkinler için giriş ücreti 1100 ₺"]
 
 
 def test_condensed_type_is_read(read_texts):
@@ -43,12 +56,15 @@ def test_wrapped_lines_form_one_block(read_blocks):
 
 
 @pytest.mark.parametrize("angle", [12, -30, 90, -90, 175])
-def test_rotated_text_is_read_with_its_clockwise_angle(read_blocks, angle):
-    image = draw_page(*NOTICE_ROWS).rotate(-angle, Image.Resampling.BICUBIC, expand=True, fillcolor="white")
+def test_rotated_text_is_read(read_texts, angle):
+    assert read_texts(draw_rotated_notice(angle)) == [NOTICE_TEXT]
 
-    [block] = read_blocks(image)
 
-    assert (block.text, block.box.angle) == (NOTICE_TEXT, pytest.approx(angle, abs=2))
+@pytest.mark.parametrize("angle", [12, -30, 90, -90, 175])
+def test_a_box_has_the_clockwise_angle_of_its_text(read_blocks, angle):
+    [block] = read_blocks(draw_rotated_notice(angle))
+
+    assert block.box.angle == pytest.approx(angle, abs=2)
 
 
 @pytest.mark.parametrize(
@@ -57,13 +73,19 @@ def test_rotated_text_is_read_with_its_clockwise_angle(read_blocks, angle):
         ("de", "Große Käseplatte", "NotoSans-Regular"),
         ("cs", "Český jídelní lístek", "NotoSans-Regular"),
         ("es", "POLICÍA MUNICIPAL", "NotoSans-Regular"),
+        ("pl", "Wejście do muzeum", "NotoSans-Regular"),
+        ("ro", "Ieșire și informații", "NotoSans-Regular"),
+        ("hr", "Šumska staza", "NotoSans-Regular"),
+        ("az", "Təcili yardım məntəqəsi", "NotoSans-Regular"),
         ("ru", "Вход в музей", "NotoSans-Regular"),
         ("ru", "РЕСТОРАН", "NotoSans-Regular"),
         ("ar", "مدخل المتحف الوطني", "NotoSansArabic-Regular"),
     ],
 )
 def test_the_other_language_of_the_pair_is_read(read_texts, language, text, font_name):
-    assert read_texts(draw_page(text, font_name=font_name, ink="white", paper="navy"), [language, "tr"]) == [text]
+    assert read_texts(
+        draw_page(text, font_name=font_name, text_color="white", background_color="navy"), [language, "tr"]
+    ) == [text]
 
 
 @pytest.mark.parametrize("language", ["ru", "ar", "ja"])

@@ -22,7 +22,7 @@ def test_service_refuses_the_seventh_pending_image(settings):
     assert [type(result).__name__ for result in results] == ["OcrResponse"] * 6 + ["OverloadedError"]
 
 
-def test_recognition_stops_at_its_time_limit(read_blocks, monkeypatch):
+def test_recognition_stops_at_its_timeout(read_blocks, monkeypatch):
     monkeypatch.setattr("lisan.ocr.pipeline.MAX_CPU_SECONDS", 0)
 
     with pytest.raises(OverloadedError):
