@@ -73,7 +73,10 @@ export function searchPhrasebookItems(items, query) {
   const words = foldText(query)
     .replace(/[?!.,]/g, '')
     .split(' ');
-  const stems = words.map(word => word.slice(0, STEM_LENGTH));
+  // A Turkish suffix changes a final `k`: `fıstık`, `fıstığa`.
+  const stems = words.map(word =>
+    word.slice(0, STEM_LENGTH).replace(/(...)k$/, '$1'),
+  );
   const findMatches = terms =>
     items.filter(item => terms.every(term => item.searchText.includes(term)));
   return [...new Set([...findMatches(words), ...findMatches(stems)])];

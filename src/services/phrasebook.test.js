@@ -17,7 +17,7 @@ it.each([
   },
 );
 
-it.each(['peanut allergy', 'PEANUTS?', 'yer fistigi alerjisi'])(
+it.each(['peanut allergy', 'PEANUTS?', 'fıstık alerjisi'])(
   'finds the peanut allergy phrase with the query %j',
   query => {
     const items = listPhrasebookItems({ reader: 'en', listener: 'tr' });
