@@ -15,13 +15,18 @@ test('home', async ({ phone }) => {
 });
 
 test('home offline, with long language names', async ({ phone }) => {
-  await phone.launchApp({ controls: { isAirplaneMode: true }, settings: { sourceLang: 'zh-Hant', targetLang: 'az' } });
+  await phone.launchApp({
+    controls: { isAirplaneMode: true },
+    settings: { sourceLang: 'zh-Hant', targetLang: 'az' },
+  });
   await phone.captureScreenshots('home-offline');
 });
 
 test('language picker', async ({ phone, page }) => {
   await phone.launchApp({ settings: { recentLangs: ['sv'] } });
-  await page.getByRole('button', { name: phone.t('languages.title.source') }).click();
+  await page
+    .getByRole('button', { name: phone.t('languages.title.source') })
+    .click();
   await phone.captureScreenshots('language-picker');
   await page.getByRole('searchbox').fill('klingon');
   await phone.captureScreenshots('language-picker-no-matches');
@@ -32,7 +37,11 @@ test('text', async ({ phone }) => {
   await phone.openScreen('Text');
   await phone.captureScreenshots('text-empty');
   await captureTranslation(phone, LONG_TEXT, 'text-long');
-  await captureTranslation(phone, 'Where is the station? I need to catch the next train.', 'text-result');
+  await captureTranslation(
+    phone,
+    'Where is the station? I need to catch the next train.',
+    'text-result',
+  );
   await phone.pressControl(phone.t('translation.showLarge'));
   await phone.captureScreenshots('large-text');
 });
@@ -45,7 +54,11 @@ test('text with a detected dish', async ({ phone }) => {
 for (const targetLang of ['fa', 'hi']) {
   test(`text into ${targetLang}`, async ({ phone }) => {
     await phone.launchApp({ settings: { sourceLang: 'tr', targetLang } });
-    await captureTranslation(phone, 'Yarın sabah havalimanına gitmek için bir taksi istiyorum.', `text-${targetLang}`);
+    await captureTranslation(
+      phone,
+      'Yarın sabah havalimanına gitmek için bir taksi istiyorum.',
+      `text-${targetLang}`,
+    );
   });
 }
 
@@ -56,15 +69,46 @@ test('text errors', async ({ phone }) => {
     await phone.translateText('Gibt es hier einen Fahrradladen?');
     await phone.captureScreenshots(`text-${serverFault}`);
   }
-  await phone.getControl(phone.t('text.input'), 'textbox').fill('Sehr lang. '.repeat(460));
+  await phone
+    .getControl(phone.t('text.input'), 'textbox')
+    .fill('Sehr lang. '.repeat(460));
   await phone.captureScreenshots('text-too-long');
+});
+
+test('text without a connection', async ({ phone }) => {
+  await phone.launchApp({
+    controls: { isAirplaneMode: true },
+    settings: { sourceLang: 'en', targetLang: 'tr' },
+  });
+  await phone.translateText('Is there sesame in this bread?');
+  await phone.captureScreenshots('text-offline');
+});
+
+test('text with identical languages', async ({ phone }) => {
+  await phone.launchApp({ settings: { sourceLang: 'tr', targetLang: 'tr' } });
+  await phone.openScreen('Text');
+  await phone.captureScreenshots('text-identical-languages');
+});
+
+test('start-up failure', async ({ phone }) => {
+  await phone.launchApp({ controls: { isStorageFull: true } });
+  await phone.captureScreenshots('fatal-error');
+});
+
+test('phrases for a language that has none', async ({ phone }) => {
+  await phone.launchApp({ settings: { sourceLang: 'fi', targetLang: 'tr' } });
+  await phone.openScreen('Phrases');
+  await phone.captureScreenshots('phrases-missing-language');
 });
 
 test('phrases', async ({ phone, page }) => {
   await phone.launchApp();
   await phone.openScreen('Phrases');
   for (const category of ['starred', 'eating_out', 'dishes']) {
-    await phone.pressControl(phone.t(`phrases.categories.${category}`), 'radio');
+    await phone.pressControl(
+      phone.t(`phrases.categories.${category}`),
+      'radio',
+    );
     await phone.captureScreenshots(`phrases-${category}`);
   }
   await page.getByRole('searchbox').fill('xylophone');

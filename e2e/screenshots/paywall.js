@@ -1,7 +1,9 @@
 import { test } from '../support/fixtures';
 
 test('paywall', async ({ phone }) => {
-  const purchaseLabel = phone.t('paywall.periods.year.action', { price: '$29.99' });
+  const purchaseLabel = phone.t('paywall.periods.year.action', {
+    price: '$29.99',
+  });
   await phone.launchApp();
   await phone.pressControl(phone.t('common.upgrade'));
   await phone.captureScreenshots('paywall');

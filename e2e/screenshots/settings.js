@@ -1,7 +1,10 @@
 import { test } from '../support/fixtures';
 
 test('notifications step', async ({ phone }) => {
-  await phone.launchApp({ settings: { isOnboarded: false }, controls: { promptAnswer: 'denied' } });
+  await phone.launchApp({
+    settings: { isOnboarded: false },
+    controls: { promptAnswer: 'denied' },
+  });
   await phone.pressControl(phone.t('common.continue'));
   await phone.captureScreenshots('onboarding-notifications');
   await phone.pressControl(phone.t('notifications.onboarding.enable'));
@@ -12,7 +15,9 @@ test('settings', async ({ phone, page }) => {
   await phone.launchApp({ controls: { subscription: 'active' } });
   await phone.openScreen('Settings');
   await phone.captureScreenshots('settings');
-  await page.getByRole('button', { name: phone.t('settings.appearance.title') }).click();
+  await page
+    .getByRole('button', { name: phone.t('settings.appearance.title') })
+    .click();
   await phone.captureScreenshots('settings-appearance');
   await phone.pressControl(phone.t('common.cancel'));
 
@@ -24,7 +29,9 @@ test('settings', async ({ phone, page }) => {
   await phone.captureScreenshots('about-terms');
 });
 
-test('settings of a free user without the notification permission', async ({ phone }) => {
+test('settings of a free user without the notification permission', async ({
+  phone,
+}) => {
   await phone.launchApp({ controls: { notificationsPermission: 'denied' } });
   await phone.openScreen('Settings');
   await phone.pressControl(phone.t('notifications.name'), 'switch');
