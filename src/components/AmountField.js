@@ -73,7 +73,7 @@ export function AmountField({
         style={[
           styles.input,
           sizeStyle,
-          prompt && !value && styles.prompt,
+          prompt && !value && [styles.prompt, { fontSize: lineHeight / 2 }],
           input.errorCode && styles.invalid,
           inputStyle,
         ]}
@@ -104,7 +104,6 @@ const createStyles = colors =>
     field: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
     prompt: {
-      fontSize: typography.translation.fontSize,
       fontWeight: typography.longText.fontWeight,
       letterSpacing: 0,
     },

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLanguageName } from '../hooks/useLanguageName';
 import { useLanguagePair } from '../hooks/useLanguagePair';
@@ -17,20 +19,38 @@ const MAX_SHORT_NAME_LENGTH = 9;
 export function LanguagePairBar({ isSourceSpoken = false, onSwap }) {
   const { t } = useTranslation();
   const { source, target, isValid, swapLanguages } = useLanguagePair();
+  const hasLargeText = useHasLargeText();
+  const sourceButton = (
+    <LanguageButton
+      side="source"
+      code={source}
+      requiresSpeech={isSourceSpoken}
+    />
+  );
+  const targetButton = (
+    <LanguageButton side="target" code={target} requiresSpeech={false} />
+  );
+  const swapProps = {
+    label: t('languages.swap'),
+    onPress: onSwap ?? swapLanguages,
+  };
   return (
     <>
-      <Card style={styles.bar}>
-        <LanguageButton
-          side="source"
-          code={source}
-          requiresSpeech={isSourceSpoken}
-        />
-        <SwapButton
-          label={t('languages.swap')}
-          onPress={onSwap ?? swapLanguages}
-        />
-        <LanguageButton side="target" code={target} requiresSpeech={false} />
-      </Card>
+      {hasLargeText ? (
+        <Card style={styles.bar}>
+          <View style={styles.column}>
+            {sourceButton}
+            {targetButton}
+          </View>
+          <SwapButton icon={ArrowUpDown} {...swapProps} />
+        </Card>
+      ) : (
+        <Card style={styles.bar}>
+          {sourceButton}
+          <SwapButton {...swapProps} />
+          {targetButton}
+        </Card>
+      )}
       {!isValid && <Banner title={t('errors.identical_languages.title')} />}
     </>
   );
@@ -40,15 +60,17 @@ function LanguageButton({ side, code, requiresSpeech }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const name = useLanguageName()(code);
   const isNameLong = name.length > MAX_SHORT_NAME_LENGTH;
+  const isCondensed = isNarrow && isNameLong && !hasLargeText;
   return (
     <Touchable
       label={`${t(`languages.title.${side}`)}: ${name}`}
       onPress={() =>
         navigation.navigate('LanguagePicker', { side, requiresSpeech })
       }
-      style={[styles.language, styles[side]]}
+      style={[styles.language, !hasLargeText && styles[side]]}
     >
       {!isNarrow && !isNameLong && (
         <LanguageBadge
@@ -57,7 +79,7 @@ function LanguageButton({ side, code, requiresSpeech }) {
         />
       )}
       <Text
-        variant={isNarrow && isNameLong ? 'label' : 'bodyStrong'}
+        variant={isCondensed ? 'label' : 'bodyStrong'}
         numberOfLines={name.split(' ').length}
         adjustsFontSizeToFit
         minimumFontScale={0.75}
@@ -65,7 +87,7 @@ function LanguageButton({ side, code, requiresSpeech }) {
       >
         {name}
       </Text>
-      {!(isNarrow && isNameLong) && <Icon icon={ChevronDown} size={16} />}
+      {!isCondensed && <Icon icon={ChevronDown} size={16} />}
     </Touchable>
   );
 }
@@ -78,8 +100,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  language: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  source: { justifyContent: 'flex-start' },
-  target: { justifyContent: 'flex-end' },
+  column: { flex: 1 },
+  language: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 6,
+  },
+  source: { flex: 1 },
+  target: { flex: 1, justifyContent: 'flex-end' },
   name: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme/tokens';
 import { Icon, Text, Touchable } from './common';
 import { SymbolBadge } from './SymbolBadge';
@@ -9,6 +10,7 @@ import { SymbolBadge } from './SymbolBadge';
 /** Shows the currency or unit on one `side` of a conversion, `from` or `to`, and opens its list. */
 export function SelectorButton({ side, symbol, title, subtitle, ...props }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={`${t(`tools.sides.${side}`)}: ${subtitle ?? title}`}
@@ -19,7 +21,7 @@ export function SelectorButton({ side, symbol, title, subtitle, ...props }) {
       <Text variant="heading" style={!subtitle && styles.shrink}>
         {title}
       </Text>
-      {Boolean(subtitle) && (
+      {Boolean(subtitle) && !hasLargeText && (
         <Text
           variant="caption"
           color="textSecondary"

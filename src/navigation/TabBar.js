@@ -48,7 +48,7 @@ function Tab({ name, isSelected, onPress }) {
         variant="badge"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {label}
       </Text>

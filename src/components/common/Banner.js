@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { tones } from '../../theme/palettes';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ export function Banner({
   children,
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = tones[tone];
   useAnnouncement(title);
   return (
@@ -25,7 +27,7 @@ export function Banner({
       role="alert"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} color={foreground} size={22} />
+      {!hasLargeText && <Icon icon={icon} color={foreground} size={22} />}
       <View style={styles.content}>
         <Text variant="bodyStrong" color={foreground}>
           {title}

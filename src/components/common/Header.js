@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ const DISMISS_ICONS = { back: ChevronLeft, close: X };
 export function Header({ title, dismissal, leading, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
       {dismissal && (
@@ -27,14 +29,16 @@ export function Header({ title, dismissal, leading, children }) {
         />
       )}
       {leading}
-      <View style={styles.title}>
-        {Boolean(title) && (
-          <Text role="heading" variant="title" numberOfLines={2}>
-            {title}
-          </Text>
-        )}
+      <View style={[styles.content, hasLargeText && styles.wrappingContent]}>
+        <View style={hasLargeText ? styles.wrappingTitle : styles.title}>
+          {Boolean(title) && (
+            <Text role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
@@ -48,5 +52,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   dismissButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   title: { flex: 1 },
+  wrappingContent: { flexWrap: 'wrap' },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,12 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row of a `Group`. With `onPress` the whole row is a button. `children` appear under the subtitle. */
+/**
+ * A row of a `Group`. With `onPress` the whole row is a button. `children` appear under the subtitle.
+ * `leading` is decorative, and is omitted at a large text size.
+ */
 export function ListRow({
   title,
   titleColor,
@@ -17,10 +21,11 @@ export function ListRow({
   children,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.content}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}

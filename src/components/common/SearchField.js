@@ -24,6 +24,7 @@ export function SearchField({ label, value, onChangeText }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

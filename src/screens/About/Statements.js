@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Group, IconBadge, Text } from '../../components/common';
 import { DAILY_FREE_LIMITS } from '../../config/limits';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 
 const STATEMENT_ICONS = {
@@ -29,6 +30,7 @@ const STATEMENT_ICONS = {
 /** Lists the strings of `section`: `privacy`, `terms` or `credits`. */
 export function Statements({ section, title }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const statements = t(`about.${section}.items`, {
     returnObjects: true,
     ...DAILY_FREE_LIMITS,
@@ -38,7 +40,9 @@ export function Statements({ section, title }) {
     <Group title={title}>
       {Object.entries(statements).map(([key, statement]) => (
         <View key={key} accessible style={styles.statement}>
-          {STATEMENT_ICONS[key] && <IconBadge icon={STATEMENT_ICONS[key]} />}
+          {!hasLargeText && STATEMENT_ICONS[key] && (
+            <IconBadge icon={STATEMENT_ICONS[key]} />
+          )}
           <View style={styles.texts}>
             <Text variant="bodyStrong">{statement.title}</Text>
             <Text variant="caption" color="textSecondary">

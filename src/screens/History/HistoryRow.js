@@ -145,14 +145,8 @@ function ItemCard({
           <Text
             variant="caption"
             color="textSecondary"
-            numberOfLines={1}
             style={styles.languages}
-          >
-            {languages}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            · {time}
-          </Text>
+          >{`${languages} ·\u00a0${time}`}</Text>
         </View>
         <View style={styles.body}>
           {children}

@@ -15,7 +15,8 @@ export function Greeting() {
     <Text variant="display">
       {t(`home.greetings.${period}.own`)}{' '}
       <Text variant="display" color="primary">
-        {t(`home.greetings.${period}.foreign`)}
+        {/* No-break spaces move the whole phrase to the next line. */}
+        {t(`home.greetings.${period}.foreign`).replaceAll(' ', '\u00a0')}
       </Text>
     </Text>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, IconBadge, Text } from '../../components/common';
 import { DESTINATION_ICONS } from '../../constants/destinationIcons';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { radii, spacing } from '../../theme/tokens';
@@ -13,13 +14,18 @@ import { radii, spacing } from '../../theme/tokens';
 export function ModeTile({ route, premiumFeature }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const paywallReason = useIsPremium() ? undefined : premiumFeature;
   return (
     <Tile
       route={route}
       paywallReason={paywallReason}
       hasPremiumMark={Boolean(paywallReason)}
-      style={[styles.halfWidth, styles.mode, !isNarrow && styles.row]}
+      style={[
+        hasLargeText ? styles.fullWidth : styles.halfWidth,
+        styles.mode,
+        (!isNarrow || hasLargeText) && styles.row,
+      ]}
     >
       <IconBadge icon={DESTINATION_ICONS[route]} />
       <View style={styles.shrink}>
@@ -109,5 +115,6 @@ const styles = StyleSheet.create({
   },
   link: { gap: 6, minHeight: 48, padding: spacing.sm },
   halfWidth: { flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
   premiumMark: { position: 'absolute', top: -6, right: -2 },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Header, Screen, Text } from '../../components/common';
 import { DAILY_FREE_LIMITS } from '../../config/limits';
 import { useServices } from '../../context/ServicesContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useIsShort } from '../../hooks/useIsShort';
 import { Benefits } from './Benefits';
@@ -30,6 +31,7 @@ function Offer({ reason, onClose }) {
   const { t } = useTranslation();
   const { billing } = useServices();
   const isShort = useIsShort(MIN_REGULAR_HEIGHT);
+  const hasLargeText = useHasLargeText();
   const plansQuery = useQuery({
     queryKey: ['plans'],
     queryFn: () => billing.getPlans(),
@@ -41,20 +43,22 @@ function Offer({ reason, onClose }) {
   const transaction = useStoreTransaction();
   const hasSpaceForIcon = !isShort && transaction.noticeCode === null;
 
+  const actions =
+    plansQuery.error?.code === 'store_unavailable' ? (
+      <Button
+        variant="secondary"
+        label={t('paywall.continueFree')}
+        onPress={onClose}
+      />
+    ) : (
+      <PurchaseActions plan={selectedPlan} transaction={transaction} />
+    );
+
   return (
     <Screen
       header={<Header dismissal="close" />}
-      footer={
-        plansQuery.error?.code === 'store_unavailable' ? (
-          <Button
-            variant="secondary"
-            label={t('paywall.continueFree')}
-            onPress={onClose}
-          />
-        ) : (
-          <PurchaseActions plan={selectedPlan} transaction={transaction} />
-        )
-      }
+      // At a large text size a fixed footer would cover the plans.
+      footer={!hasLargeText && actions}
     >
       <Hero
         icon={hasSpaceForIcon ? Sparkles : null}
@@ -72,6 +76,7 @@ function Offer({ reason, onClose }) {
         onSelect={setSelectedId}
       />
       {isShort && <Benefits />}
+      {hasLargeText && actions}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../components/common';
 import { RadioMark } from '../../components/RadioMark';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../theme/tokens';
 import { getMonthlyPrice, getSavingPercent } from './prices';
@@ -68,12 +69,14 @@ export function PlanList({ query, selectedPlan, onSelect }) {
 function PlanCard({ plan, savingPercent, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const title = t(`paywall.periods.${plan.period}.title`);
   const hint = t(`paywall.periods.${plan.period}.hint`, {
     monthlyPrice: getMonthlyPrice(plan),
     currency: plan.currencyCode,
   });
 
+  const price = <Text variant="heading">{plan.priceText}</Text>;
   return (
     <Card
       role="radio"
@@ -95,11 +98,12 @@ function PlanCard({ plan, savingPercent, isSelected, onPress }) {
             />
           )}
         </View>
+        {hasLargeText && price}
         <Text variant="caption" color="textSecondary">
           {hint}
         </Text>
       </View>
-      <Text variant="heading">{plan.priceText}</Text>
+      {!hasLargeText && price}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -21,6 +21,7 @@ import { OfflineBadge } from '../../components/OfflineBadge';
 import { getPhrasebookCategories } from '../../constants/languageData';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { DISHES_CATEGORY } from '../../services/phrasebook';
+import { spacing } from '../../theme/tokens';
 import { ExpandedPhraseRow, PhraseRow } from './PhraseRow';
 import { STARRED_CATEGORY, usePhrases } from './usePhrases';
 
@@ -34,7 +35,7 @@ const LEADING_CATEGORIES = [
 
 export function PhrasesScreen({ navigation }) {
   const { t } = useTranslation();
-  const getLanguageName = useLanguageName();
+
   const [category, setCategory] = useState('basics');
   const [query, setQuery] = useState('');
   const { items, languages, starredIds, toggleStar } = usePhrases({
@@ -77,21 +78,12 @@ export function PhrasesScreen({ navigation }) {
           />
         ))}
       </ChipRow>
-      {languages.missingLanguage && (
-        <Banner
-          tone="primary"
-          icon={Info}
-          title={t('phrases.missingLanguage', {
-            language: getLanguageName(languages.missingLanguage),
-            reader: getLanguageName(languages.reader),
-            listener: getLanguageName(languages.listener),
-          })}
-        />
-      )}
+
       {items.length > 0 && (
         <PhraseList
           key={`${category}/${query}`}
           items={items}
+          languages={languages}
           starredIds={starredIds}
           onToggleStar={toggleStar}
         />
@@ -124,12 +116,16 @@ export function PhrasesScreen({ navigation }) {
   );
 }
 
-function PhraseList({ items, starredIds, onToggleStar }) {
+function PhraseList({ items, languages, starredIds, onToggleStar }) {
   const [expandedId, setExpandedId] = useState(items[0].id);
   const paddingBottom = useBottomPadding();
   return (
     <FlatList
       data={items}
+      ListHeaderComponent={
+        languages.missingLanguage && <MissingLanguageBanner {...languages} />
+      }
+      ListHeaderComponentStyle={styles.listHeader}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom }}
@@ -149,3 +145,21 @@ function PhraseList({ items, starredIds, onToggleStar }) {
     />
   );
 }
+
+function MissingLanguageBanner({ missingLanguage, reader, listener }) {
+  const { t } = useTranslation();
+  const getLanguageName = useLanguageName();
+  return (
+    <Banner
+      tone="primary"
+      icon={Info}
+      title={t('phrases.missingLanguage', {
+        language: getLanguageName(missingLanguage),
+        reader: getLanguageName(reader),
+        listener: getLanguageName(listener),
+      })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ listHeader: { marginBottom: spacing.md } });

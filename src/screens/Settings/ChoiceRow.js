@@ -11,11 +11,13 @@ import {
   Text,
 } from '../../components/common';
 import { RadioMark } from '../../components/RadioMark';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSetting } from '../../hooks/useSetting';
 
 /** Shows the setting `name`, and opens a dialog to select one of `options`. */
 export function ChoiceRow({ name, icon, options }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [value, setValue] = useSetting(name);
   const [isOpen, setIsOpen] = useState(false);
   const title = t(`settings.${name}.title`);
@@ -33,11 +35,14 @@ export function ChoiceRow({ name, icon, options }) {
         hasChevron
         label={`${title}: ${getOptionLabel(value)}`}
         title={title}
+        subtitle={hasLargeText && getOptionLabel(value)}
         leading={<IconBadge icon={icon} />}
         trailing={
-          <Text variant="caption" color="textSecondary">
-            {getOptionLabel(value)}
-          </Text>
+          !hasLargeText && (
+            <Text variant="caption" color="textSecondary">
+              {getOptionLabel(value)}
+            </Text>
+          )
         }
         onPress={() => setIsOpen(true)}
       />

@@ -124,15 +124,22 @@ describe('the daily notification', () => {
     ]);
   });
 
-  it('stays off and leads to the system settings after a denial', async () => {
+  it('stays off after a denial', async () => {
+    await openSettings({ promptAnswer: 'denied' });
+
+    await toggleNotifications();
+
+    expect(
+      screen.getByRole('switch', { name: 'Daily language fact' }),
+    ).not.toBeChecked();
+  });
+
+  it('links to the system settings after a denial', async () => {
     const { events } = await openSettings({ promptAnswer: 'denied' });
     await toggleNotifications();
 
     await pressControl('Open Settings');
 
-    expect(
-      screen.getByRole('switch', { name: 'Daily language fact' }),
-    ).not.toBeChecked();
     expect(events.at(-1)).toEqual({ type: 'openSettings' });
   });
 

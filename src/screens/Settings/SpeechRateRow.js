@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconBadge, IconButton, Text } from '../../components/common';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSetting } from '../../hooks/useSetting';
 import { useSpeech } from '../../hooks/useSpeech';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../../services/settings';
@@ -16,6 +17,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 export function SpeechRateRow() {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const [rate, setRate] = useSetting('speechRate');
   // The slider is uncontrolled: a `value` that changes during a drag moves its thumb.
   const [initialRate] = useState(rate);
@@ -27,7 +29,7 @@ export function SpeechRateRow() {
 
   return (
     <View style={styles.row}>
-      <IconBadge icon={Gauge} />
+      {!hasLargeText && <IconBadge icon={Gauge} />}
       <View style={styles.content}>
         <View style={styles.labels}>
           <Text variant="bodyStrong">{t('settings.speechRate')}</Text>

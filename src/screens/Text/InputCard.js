@@ -16,6 +16,7 @@ import {
 import { MAX_TEXT_LENGTH } from '../../config/limits';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useDeviceStatus';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { useSetting } from '../../hooks/useSetting';
 import { spacing } from '../../theme/tokens';
@@ -26,6 +27,7 @@ export function InputCard({ draft, inputRef, detectedLang }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const getLanguageName = useLanguageName();
+  const hasLargeText = useHasLargeText();
   const [source] = useSetting('sourceLang');
   const text = useStore(draft, state => state.text);
   const characterCount = countCharacters(text);
@@ -51,7 +53,7 @@ export function InputCard({ draft, inputRef, detectedLang }) {
       <View style={styles.row}>
         <Overline
           color={detectedLang ? 'primary' : 'textSecondary'}
-          style={styles.fill}
+          style={hasLargeText ? styles.fullWidth : styles.language}
         >
           {detectedLang
             ? t('text.detected', { language: getLanguageName(detectedLang) })
@@ -125,9 +127,15 @@ function AutoDetectSwitch() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  language: { maxWidth: '45%' },
+  fullWidth: { width: '100%' },
   input: { minHeight: 78, maxHeight: 182 },
-  counter: { flex: 1, textAlign: 'right' },
-  switchLabel: { maxWidth: '45%', textAlign: 'right' },
+  counter: { flexGrow: 1, textAlign: 'right' },
+  switchLabel: { flex: 1, textAlign: 'right' },
 });

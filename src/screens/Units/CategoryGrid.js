@@ -5,10 +5,11 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../components/common';
 import { UNIT_CATEGORIES } from '../../constants/units';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme/tokens';
 
@@ -20,15 +21,12 @@ const CATEGORY_ICONS = {
   area: SquareDashed,
   speed: Gauge,
 };
-// Fits the longest label at the default text size.
-const MIN_TILE_WIDTH = 88;
 
 export function CategoryGrid({ selectedCategory, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const widthStyle = {
-    minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale,
-  };
+  const hasLargeText = useHasLargeText();
+
   return (
     <View
       role="radiogroup"
@@ -46,10 +44,21 @@ export function CategoryGrid({ selectedCategory, onSelect }) {
             aria-checked={isSelected}
             label={label}
             onPress={() => onSelect(category)}
-            style={[styles.tile, widthStyle, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              hasLargeText && styles.fittedTile,
+              isSelected && styles.selectedTile,
+            ]}
           >
-            <Icon icon={CATEGORY_ICONS[category]} color={color} />
-            <Text variant="label" color={color}>
+            {!hasLargeText && (
+              <Icon icon={CATEGORY_ICONS[category]} color={color} />
+            )}
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {label}
             </Text>
           </Card>
@@ -70,6 +79,11 @@ const createStyles = colors =>
       paddingHorizontal: 0,
       paddingVertical: spacing.md,
       borderRadius: radii.button,
+    },
+    fittedTile: {
+      flexBasis: 'auto',
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
     },
     selectedTile: {
       backgroundColor: colors.primary,
