@@ -22,6 +22,10 @@ SHORT_WORD_FACTOR = 0.85
 # The weight of the whole line in the choice for one word.
 LINE_WEIGHT = 0.5
 MIN_CONFIDENCE = 0.5
+MIN_PROSE_RELIABLE_WORD_COUNT = 4
+MIN_PROSE_WORD_CONFIDENCE = 0.9
+# In line heights. A wider gap may hold a word that PP-OCR omitted.
+MAX_PROSE_GAP = 0.6
 
 
 class MixedScriptRecognizer:
@@ -32,11 +36,22 @@ class MixedScriptRecognizer:
     def read_words(self, crop: MatLike) -> list[Word]:
         """Return the more probable reading of each part of the line, from left to right."""
         paddle_words = self._paddle.read_words(crop)
+        if self._is_latin_prose(paddle_words, crop.shape[1] / crop.shape[0]):
+            return paddle_words
         tesseract_words = self._select_tesseract_words(self._tesseract.read_words(crop), paddle_words)
         if tesseract_words and _remove_overlapping(paddle_words, tesseract_words):
             # PP-OCR omits letters beside a script that its alphabet lacks.
             paddle_words = self._paddle.read_words(_mask_words(crop, tesseract_words))
         return sorted(tesseract_words + _remove_overlapping(paddle_words, tesseract_words), key=lambda word: word.start)
+
+    def _is_latin_prose(self, words: Sequence[Word], aspect_ratio: float) -> bool:
+        """Return whether PP-OCR's `words` account for the whole line, so that Tesseract need not read it."""
+        starts, ends = [*(word.start for word in words), 1], [0, *(word.end for word in words)]
+        return (
+            sum(self._get_confidence_factor(word.text) == 1 for word in words) >= MIN_PROSE_RELIABLE_WORD_COUNT
+            and all(word.confidence >= MIN_PROSE_WORD_CONFIDENCE for word in words)
+            and all((start - end) * aspect_ratio <= MAX_PROSE_GAP for start, end in zip(starts, ends, strict=True))
+        )
 
     def _select_tesseract_words(self, words: Sequence[Word], paddle_words: Sequence[Word]) -> list[Word]:
         factors = {word: self._get_confidence_factor(word.text) for word in paddle_words}

@@ -13,6 +13,8 @@ WordReader = Callable[[Rectangle], list[Word]]
 MIN_DIRECTED_ASPECT_RATIO = 1.8
 SAMPLE_LINE_COUNT = 3
 CONCLUSIVE_CONFIDENCE = 0.92
+CONCLUSIVE_SCORE_RATIO = 2
+MIN_SIGNIFICANT_SCORE = 3
 UPRIGHT_PREFERENCE = 1.25
 
 
@@ -40,6 +42,11 @@ def _choose_direction(samples: Sequence[Rectangle], axis: float, read_words: Wor
     is_upright = abs(axis) < 45
     if is_upright and get_mean_confidence(words) >= CONCLUSIVE_CONFIDENCE:
         return axis
-    opposite_words = [word for line in samples for word in read_words(line.orient_towards(axis + 180))]
     preference = UPRIGHT_PREFERENCE if is_upright else 1
-    return axis + 180 if score_reading(opposite_words) > preference * score_reading(words) else axis
+    score = opposite_score = 0.0
+    for line in samples:
+        score += preference * score_reading(read_words(line))
+        opposite_score += score_reading(read_words(line.orient_towards(axis + 180)))
+        if score > CONCLUSIVE_SCORE_RATIO * max(opposite_score, MIN_SIGNIFICANT_SCORE):
+            break
+    return axis + 180 if opposite_score > score else axis

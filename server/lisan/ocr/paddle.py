@@ -33,7 +33,7 @@ DOT_LEADER = regex.compile(
 )
 MIN_FAST_ASPECT_RATIO = 8
 MIN_FAST_LINE_CONFIDENCE = 0.955
-MIN_FAST_NUMBER_CONFIDENCE = 0.99
+MIN_FAST_NUMBER_CONFIDENCE = 0.975
 # The fast model is no longer tried once its rejected readings outnumber its accepted ones by this count.
 MAX_NET_REJECTION_COUNT = 4
 

@@ -1,5 +1,7 @@
 """Admission of recognition requests to a bounded thread pool."""
 
+import ctypes
+import platform
 from collections.abc import Sequence
 
 from lisan.errors import ImageTooLargeError, InvalidRequestError
@@ -26,7 +28,16 @@ class OcrService:
         if not 1 <= len(languages) <= MAX_LANGUAGE_COUNT:
             raise InvalidRequestError(f"languages must hold 1 to {MAX_LANGUAGE_COUNT} codes")
         require_language_data(languages, self._settings)
-        return await self._executor.run(recognize_image, content, languages, self._settings)
+        return await self._executor.run(_recognize_and_trim_heap, content, languages, self._settings)
 
     def close(self) -> None:
         self._executor.close()
+
+
+def _recognize_and_trim_heap(content: bytes, languages: Sequence[str], settings: Settings) -> OcrResponse:
+    try:
+        return recognize_image(content, languages, settings)
+    finally:
+        # glibc would keep the memory that decoding an image and loading a model have freed, about 80 MB.
+        if platform.libc_ver()[0] == "glibc":
+            ctypes.CDLL(None).malloc_trim(0)

@@ -97,6 +97,10 @@ def test_one_line_may_mix_scripts(read_texts):
     assert read_texts(draw_page("Balık çorbası Рыбный суп"), ["ru", "tr"]) == ["Balık çorbası Рыбный суп"]
 
 
+def test_a_turkish_sentence_keeps_a_word_in_another_script(read_texts):
+    assert read_texts(draw_page("Bugün sıcak çorba için борщ"), ["ru", "tr"]) == ["Bugün sıcak çorba için борщ"]
+
+
 @pytest.mark.parametrize("language", ["en", "ar", "ja"])
 def test_shapes_without_text_give_no_blocks(read_texts, language):
     random = Random(1)
