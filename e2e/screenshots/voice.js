@@ -102,7 +102,7 @@ test('conversation without speech data', async ({ phone }) => {
   });
   await speakSentence(phone, 'tr', 'Merhaba');
   await phone.captureScreenshots('conversation-offline');
-  await phone.pressControl('Yazın');
+  await phone.pressControl(phone.t('voice.typeInstead'));
   await phone
     .getControl(phone.t('conversation.message'), 'textbox')
     .fill('Nereye gitmek istiyorsunuz?');

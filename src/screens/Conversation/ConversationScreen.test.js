@@ -121,6 +121,12 @@ describe('turns', () => {
     expect(getHalf('A').getByText('Coming right up')).toBeOnTheScreen();
   });
 
+  it('tells the listener that a turn was not translated', async () => {
+    await openWithOneTurn({ controls: { serverFault: 'timeout' } });
+
+    expect(getHalf('B').getByText('Çevrilemedi')).toBeOnTheScreen();
+  });
+
   it('shows the prompts of each half in its own language', async () => {
     await openConversation({
       settings: { sourceLang: 'de', targetLang: 'ja' },
@@ -128,6 +134,12 @@ describe('turns', () => {
 
     expect(getHalf('A').getByText('Halten und sprechen')).toBeOnTheScreen();
     expect(getHalf('B').getByText('押しながら話す')).toBeOnTheScreen();
+  });
+
+  it('gives the owner the language of the phone when the pair is swapped', async () => {
+    await openWithOneTurn({ settings: { sourceLang: 'tr', targetLang: 'en' } });
+
+    expect(getHalf('B').getByText('İki çay')).toBeOnTheScreen();
   });
 
   it('shows the same turns in the side-by-side layout', async () => {
@@ -313,14 +325,21 @@ describe('saving', () => {
   });
 });
 
-it('locks the microphones and keeps the turns when the subscription ends', async () => {
-  const app = await openWithOneTurn();
+describe('after the subscription has expired', () => {
+  beforeEach(async () => {
+    const app = await openWithOneTurn();
+    await app.setControls({ subscription: 'expired', isForeground: false });
+    await app.setControls({ isForeground: true });
+  });
 
-  await app.setControls({ subscription: 'expired', isForeground: false });
-  await app.setControls({ isForeground: true });
-  await layOutChat();
+  it('replaces the microphones with an explanation', () => {
+    expect(screen.getByText('Conversation needs Premium')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Speak English' })).toBeNull();
+  });
 
-  expect(screen.getByText('Conversation needs Premium')).toBeOnTheScreen();
-  expect(screen.getByText('İki çay')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Speak English' })).toBeNull();
+  it('keeps the turns', async () => {
+    await layOutChat();
+
+    expect(screen.getByText('İki çay')).toBeOnTheScreen();
+  });
 });

@@ -85,12 +85,14 @@ export function OwnerTurnNotice({ turn, onRetry }) {
   );
 }
 
-/** Tells B, in B's language, that B's own `turn` was not translated. */
+/** Tells B, in B's language, that `turn` was not translated. */
 export function GuestTurnNotice({ turn, onRetry }) {
-  if (turn.status !== 'failed' || turn.speaker !== 'B') {
+  if (turn.status !== 'failed') {
     return null;
   }
-  const prompts = getPrompts(turn.sourceLang);
+  const prompts = getPrompts(
+    turn.speaker === 'B' ? turn.sourceLang : turn.targetLang,
+  );
   return (
     <Banner title={prompts.notTranslated}>
       <Button

@@ -14,7 +14,6 @@ import { useLanguageName } from '../../hooks/useLanguageName';
 import { radii, spacing } from '../../theme/tokens';
 import { getPrompts } from './getPrompts';
 
-const PAIR_SIDES = { A: 'source', B: 'target' };
 const MAX_NAME_LENGTH_WITH_BADGE = 8;
 
 export function canSpeak({ languages, speechInput }, speaker) {
@@ -90,7 +89,7 @@ export function LanguageButton({ conversation, speaker }) {
       })}
       onPress={() =>
         navigation.navigate('LanguagePicker', {
-          side: PAIR_SIDES[speaker],
+          side: conversation.pairSides[speaker],
           requiresSpeech: true,
         })
       }

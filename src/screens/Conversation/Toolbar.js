@@ -6,12 +6,14 @@ import Rows2 from 'lucide-react-native/icons/rows-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Header, IconButton } from '../../components/common';
 import { useSetting } from '../../hooks/useSetting';
 import { useSpeechActions } from '../../hooks/useSpeech';
 import { spacing } from '../../theme/tokens';
+
+const MAX_FONT_SCALE_WITH_LABEL = 1.3;
 
 export function Toolbar({
   conversation,
@@ -21,11 +23,18 @@ export function Toolbar({
   onSave,
 }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [autoSpeak, setAutoSpeak] = useSetting('autoSpeak');
   const { stopSpeaking } = useSpeechActions();
   const { title, hasUnsavedTurns, isLocked, isPairValid, speechInput } =
     conversation;
   const isSaved = title !== null && !hasUnsavedTurns;
+  const saveProps = {
+    icon: isSaved ? BookmarkCheck : Bookmark,
+    label: t(isSaved ? 'conversation.saved' : 'common.save'),
+    disabled: speechInput.isActive || !(hasUnsavedTurns || isSaved),
+    onPress: onSave,
+  };
 
   function toggleAutoSpeak() {
     stopSpeaking();
@@ -65,15 +74,16 @@ export function Toolbar({
             />
           </>
         )}
-        <Button
-          variant={isSaved ? 'tinted' : 'secondary'}
-          isCompact
-          icon={isSaved ? BookmarkCheck : Bookmark}
-          label={t(isSaved ? 'conversation.saved' : 'common.save')}
-          disabled={speechInput.isActive || !(hasUnsavedTurns || isSaved)}
-          onPress={onSave}
-          style={styles.saveButton}
-        />
+        {fontScale > MAX_FONT_SCALE_WITH_LABEL ? (
+          <IconButton color="primary" {...saveProps} />
+        ) : (
+          <Button
+            variant={isSaved ? 'tinted' : 'secondary'}
+            isCompact
+            style={styles.saveButton}
+            {...saveProps}
+          />
+        )}
       </View>
     </Header>
   );

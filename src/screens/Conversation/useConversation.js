@@ -8,15 +8,24 @@ import { useSpeechActions } from '../../hooks/useSpeech';
 import { useSpeechInput } from '../../hooks/useSpeechInput';
 import { createConversationSession } from '../../services/speech/conversationSession';
 import { createLiveTranslator } from '../../services/speech/liveTranslator';
+import { mapLocaleToLanguage } from '../../utils/languages';
 
 /**
- * A conversation in the app's language pair. Speaker `A` holds the phone and speaks the source language.
+ * A conversation in the app's language pair. Speaker `A` holds the phone. `pairSides` maps each speaker to
+ * `source` or `target`.
  *
  * While someone speaks, `turns` ends with a turn whose `status` is `live`.
  */
 export function useConversation() {
   const services = useServices();
-  const { source, target, isValid } = useLanguagePair();
+  const pair = useLanguagePair();
+  const { source, target, isValid } = pair;
+  // A traveller may have swapped the pair to read Turkish, and still speaks the phone's language.
+  const [pairSides] = useState(() =>
+    target === mapLocaleToLanguage(services.device.getLanguageTag())
+      ? { A: 'target', B: 'source' }
+      : { A: 'source', B: 'target' },
+  );
   const isPremium = useIsPremium();
   const { autoSpeakEntry } = useSpeechActions();
   const speechInput = useSpeechInput();
@@ -26,7 +35,7 @@ export function useConversation() {
   const [liveTranslator] = useState(() => createLiveTranslator(services));
   const { title, turns, savedTurns } = useStoreState(session.store);
   const { previewText } = useStoreState(liveTranslator.store);
-  const languages = { A: source, B: target };
+  const languages = { A: pair[pairSides.A], B: pair[pairSides.B] };
   const { interruptListening, clearFailure } = speechInput;
 
   useAnnouncement(turns.at(-1)?.translatedText);
@@ -43,12 +52,12 @@ export function useConversation() {
     clearFailure();
   }, [source, target, isPremium, interruptListening, clearFailure]);
 
-  function describeTurn(speaker, sourceText) {
+  function createTurnFields(speaker, sourceText) {
     return {
       speaker,
       sourceText,
       sourceLang: languages[speaker],
-      targetLang: speaker === 'A' ? target : source,
+      targetLang: speaker === 'A' ? languages.B : languages.A,
       previewText: liveTranslator.store.getState().previewText,
     };
   }
@@ -62,11 +71,11 @@ export function useConversation() {
 
   function addTurn(speaker, text) {
     clearFailure();
-    session.addTurn(describeTurn(speaker, text));
+    session.addTurn(createTurnFields(speaker, text));
   }
 
   function startTurn(speaker) {
-    const { sourceLang, targetLang } = describeTurn(speaker, '');
+    const { sourceLang, targetLang } = createTurnFields(speaker, '');
     speechInput.startListening(sourceLang, {
       onStart: () =>
         liveTranslator.startTurn({ source: sourceLang, target: targetLang }),
@@ -80,9 +89,9 @@ export function useConversation() {
     });
   }
 
-  const inputSpeaker = speechInput.language === source ? 'A' : 'B';
+  const inputSpeaker = speechInput.language === languages.A ? 'A' : 'B';
   const liveTurn = {
-    ...describeTurn(inputSpeaker, speechInput.transcript),
+    ...createTurnFields(inputSpeaker, speechInput.transcript),
     id: 'live',
     status: 'live',
     translatedText: '',
@@ -92,6 +101,7 @@ export function useConversation() {
   return {
     title,
     languages,
+    pairSides,
     speechInput,
     inputSpeaker,
     isPairValid: isValid,
@@ -102,7 +112,11 @@ export function useConversation() {
     addTurn,
     retryTurn: session.translateTurn,
     saveSession: nextTitle =>
-      session.saveSession({ title: nextTitle, langA: source, langB: target }),
+      session.saveSession({
+        title: nextTitle,
+        langA: languages.A,
+        langB: languages.B,
+      }),
   };
 }
 
