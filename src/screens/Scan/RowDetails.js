@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import X from 'lucide-react-native/icons/x';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -22,6 +23,7 @@ export function RowDetails({
 }) {
   const { t } = useTranslation();
   const { copyText } = useTextActions();
+  const scrollRef = useRef(null);
   const priceTexts = usePriceTexts(row);
   const original = { text: row.text, language: direction.source };
   const translation = { text: row.translatedText, language: direction.target };
@@ -33,8 +35,11 @@ export function RowDetails({
   return (
     <Card isTinted style={[styles.card, { maxHeight }]}>
       <ScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
+        // The ingredients may be out of view, and only Android can keep its scroll bar visible.
         persistentScrollbar
+        onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
         contentContainerStyle={styles.content}
       >
         <View style={styles.header}>

@@ -157,7 +157,12 @@ function Status({ reversal, direction, hint, onRetry }) {
       return <ReversalError error={reversal.error} onRetry={onRetry} />;
     default:
       return (
-        <Text variant="caption" color="textSecondary" isCentered>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1.3}
+        >
           {hint}
         </Text>
       );

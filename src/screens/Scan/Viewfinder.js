@@ -5,7 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -76,15 +76,17 @@ export function Viewfinder({
       <View
         style={[styles.scrim, styles.footer, { paddingBottom: bottomPadding }]}
       >
-        {isValid ? (
-          <ScanNotice session={session}>
-            <Text variant="label" isCentered>
-              {t('scan.aimHint')}
-            </Text>
-          </ScanNotice>
-        ) : (
-          <Banner title={t('errors.identical_languages.title')} />
-        )}
+        <ScrollView alwaysBounceVertical={false}>
+          {isValid ? (
+            <ScanNotice session={session}>
+              <Text variant="label" isCentered maxFontSizeMultiplier={1.3}>
+                {t('scan.aimHint')}
+              </Text>
+            </ScanNotice>
+          ) : (
+            <Banner title={t('errors.identical_languages.title')} />
+          )}
+        </ScrollView>
         <View style={styles.controls}>
           <View style={styles.side}>
             <IconButton
@@ -145,6 +147,7 @@ const createStyles = colors =>
     },
     scrim: { backgroundColor: colors.backdrop },
     footer: {
+      flexShrink: 1,
       gap: spacing.md,
       padding: spacing.lg,
       borderTopLeftRadius: radii.card,

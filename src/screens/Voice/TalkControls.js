@@ -13,8 +13,17 @@ export function TalkControls({ isTranslating, ...buttonProps }) {
   const size = useIsShort() ? 64 : 88;
   const { status, level } = buttonProps.speechInput;
   const isListening = status === 'listening';
-  const restingCaption =
-    isTranslating || status === 'finishing' ? 'translating' : 'idle';
+
+  function getCaptionKey() {
+    if (isListening) {
+      return 'listening';
+    }
+    if (isTranslating || status === 'finishing') {
+      return 'translating';
+    }
+    return buttonProps.isUnavailable ? 'unavailable' : 'idle';
+  }
+
   return (
     // The gap leaves room for the button's halo.
     <View style={[styles.controls, { gap: size / 3 }]}>
@@ -23,10 +32,9 @@ export function TalkControls({ isTranslating, ...buttonProps }) {
       <Text
         variant="bodyStrong"
         color="textSecondary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
       >
-        {t(`voice.status.${isListening ? 'listening' : restingCaption}`)}
+        {t(`voice.status.${getCaptionKey()}`)}
       </Text>
     </View>
   );

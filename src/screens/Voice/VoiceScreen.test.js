@@ -33,7 +33,7 @@ async function openVoiceScreen({
   return app;
 }
 
-async function orderTea(options) {
+async function translateSentence(options) {
   const app = await openVoiceScreen(options);
   await speakSentence(app, 'English', 'Two teas please');
   return app;
@@ -53,13 +53,13 @@ describe('translating', () => {
   });
 
   it('shows the translation after the release', async () => {
-    await orderTea();
+    await translateSentence();
 
     expect(screen.getByText('İki çay lütfen')).toBeOnTheScreen();
   });
 
   it('makes one request and one charge for three cumulative results', async () => {
-    const app = await orderTea();
+    const app = await translateSentence();
 
     expect(getTranslatedTexts(app)).toEqual(['Two teas please']);
     expect(screen.getByText('19 left today')).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('translating', () => {
   });
 
   it('translates a corrected transcript', async () => {
-    const app = await orderTea();
+    const app = await translateSentence();
 
     fireEvent.changeText(getTranscriptInput(), 'Three teas please ');
     await pressControl('Translate');
@@ -104,7 +104,7 @@ describe('translating', () => {
   );
 
   it('keeps the transcript behind the paywall when the quota is exhausted', async () => {
-    const app = await orderTea({
+    const app = await translateSentence({
       stores: { usage: { date: '2027-01-15', translationsUsed: 20 } },
     });
 
@@ -134,7 +134,7 @@ describe('translating', () => {
 
 describe('reading aloud', () => {
   it('reads the translation at the configured rate', async () => {
-    const app = await orderTea({ settings: { speechRate: 0.75 } });
+    const app = await translateSentence({ settings: { speechRate: 0.75 } });
 
     expect(getReadings(app)).toEqual([
       { type: 'speakText', text: 'İki çay lütfen', language: 'tr', rate: 0.75 },
@@ -142,13 +142,15 @@ describe('reading aloud', () => {
   });
 
   it('reads nothing when auto-speak is off', async () => {
-    const app = await orderTea({ settings: { autoSpeak: false } });
+    const app = await translateSentence({ settings: { autoSpeak: false } });
 
     expect(getReadings(app)).toEqual([]);
   });
 
   it('reads the result of a retry', async () => {
-    const app = await orderTea({ controls: { serverFault: 'timeout' } });
+    const app = await translateSentence({
+      controls: { serverFault: 'timeout' },
+    });
     await app.setControls({ serverFault: 'none' });
 
     await pressControl('Retry');
@@ -161,7 +163,7 @@ describe('reading aloud', () => {
     ['the microphone opens', app => holdMicrophone(app, 'English', 'Thanks')],
     ['the screen loses focus', () => pressControl('Home', 'tab')],
   ])('stops when %s', async (_, performAction) => {
-    const app = await orderTea();
+    const app = await translateSentence();
 
     await performAction(app);
 
@@ -170,7 +172,7 @@ describe('reading aloud', () => {
 
   it('does not read a translation that arrives after the user has left', async () => {
     let sendResponse;
-    const app = await orderTea({
+    const app = await translateSentence({
       respond: () => new Promise(resolve => (sendResponse = resolve)),
     });
     await pressControl('Home', 'tab');
@@ -181,7 +183,7 @@ describe('reading aloud', () => {
   });
 
   it('says that the phone has no voice for the language', async () => {
-    await orderTea({ controls: { hasVoices: false } });
+    await translateSentence({ controls: { hasVoices: false } });
 
     expect(
       screen.getByText(/^This phone has no Turkish voice/),
@@ -206,38 +208,68 @@ describe('recognition failures', () => {
       { isAirplaneMode: true, recognizerFault: 'unavailable' },
       'Speech needs a connection',
     ],
-  ])(
-    'explains %j, with the microphone off and nothing charged',
-    async (controls, expected) => {
-      const app = await orderTea({ controls });
+  ])('explains %j', async (controls, expected) => {
+    await translateSentence({ controls });
 
-      expect(screen.getByText(expected)).toBeOnTheScreen();
-      expect(
-        screen.getByRole('button', { name: 'Type instead' }),
-      ).toBeOnTheScreen();
-      expect(screen.getByText('20 left today')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('offers typing', async () => {
+    await translateSentence({ controls: { recognizerFault: 'unavailable' } });
+
+    expect(
+      screen.getByRole('button', { name: 'Type instead' }),
+    ).toBeOnTheScreen();
+  });
+
+  describe.each([
+    'no_speech',
+    'busy',
+    'language_unsupported',
+    'unavailable',
+    'network',
+  ])('after %s', recognizerFault => {
+    it('closes the microphone', async () => {
+      const app = await translateSentence({ controls: { recognizerFault } });
+
       expect(isMicrophoneOn(app)).toBe(false);
-    },
-  );
+    });
 
-  it('explains a very short tap and keeps the previous translation', async () => {
-    await orderTea();
+    it('charges nothing', async () => {
+      await translateSentence({ controls: { recognizerFault } });
+
+      expect(screen.getByText('20 left today')).toBeOnTheScreen();
+    });
+  });
+
+  it.each([
+    ['shows a hint', 'Keep holding while you speak'],
+    ['keeps the previous translation', 'İki çay lütfen'],
+  ])('%s after a very short tap', async (_, expected) => {
+    await translateSentence();
 
     fireEvent(getMicrophone('English'), 'pressIn');
     await releaseMicrophone('English');
 
-    expect(screen.getByText('Keep holding while you speak')).toBeOnTheScreen();
-    expect(screen.getByText('İki çay lütfen')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('closes the microphone in the background and keeps the transcript untranslated', async () => {
+  it('closes the microphone in the background', async () => {
+    const app = await openVoiceScreen();
+    await holdMicrophone(app, 'English', 'Two teas');
+
+    await app.setControls({ isForeground: false });
+
+    expect(isMicrophoneOn(app)).toBe(false);
+  });
+
+  it('keeps an interrupted transcript untranslated', async () => {
     const app = await openVoiceScreen();
     await holdMicrophone(app, 'English', 'Two teas');
 
     await app.setControls({ isForeground: false });
     await releaseMicrophone('English');
 
-    expect(isMicrophoneOn(app)).toBe(false);
     expect(getTranscriptInput()).toHaveDisplayValue('Two teas');
     expect(getTranslatedTexts(app)).toEqual([]);
   });
@@ -268,13 +300,19 @@ describe('permission', () => {
   });
 
   it('offers the system settings after the prompt is refused', async () => {
-    const app = await orderTea({
+    const app = await translateSentence({
       controls: { microphonePermission: 'requestable', promptAnswer: 'denied' },
     });
 
     await pressControl('Open Settings');
 
     expect(app.events).toContainEqual({ type: 'openSettings' });
+  });
+
+  it('says that the microphone is off while access is denied', async () => {
+    await openVoiceScreen({ controls: { microphonePermission: 'denied' } });
+
+    expect(screen.getByText('The microphone is off')).toBeOnTheScreen();
   });
 
   it('enables the microphone on return from the system settings', async () => {
