@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import {
   createEngineAdapters,
@@ -9,8 +9,7 @@ import { translateTexts } from '../pipeline';
 import { loadTranslationModel } from '.';
 
 const VECTORS_DIRECTORY = 'server/tests/vectors';
-const CASES = readdirSync(VECTORS_DIRECTORY)
-  .filter(name => name.endsWith('_cases.jsonl'))
+const CASES = ['travel-cases.jsonl', 'regression-cases.jsonl']
   .flatMap(name =>
     readFileSync(`${VECTORS_DIRECTORY}/${name}`, 'utf8').trim().split('\n'),
   )
