@@ -106,6 +106,8 @@ function HalfTurn({ turn, viewer, isProminent, isReplayDisabled }) {
     <TurnBubble
       turn={turn}
       translationVariant={turn.status === 'failed' ? null : variant}
+      // A long original would scroll its translation out of view.
+      maxSourceLineCount={isLarge ? 2 : 1}
       isReplayDisabled={isReplayDisabled}
     />
   );

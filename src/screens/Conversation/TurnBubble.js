@@ -19,6 +19,7 @@ const PLACEHOLDER = '…';
 export const TurnBubble = memo(function TurnBubbleContent({
   turn,
   translationVariant,
+  maxSourceLineCount,
   isOutgoing,
   isTinted,
   isReplayDisabled,
@@ -70,6 +71,7 @@ export const TurnBubble = memo(function TurnBubbleContent({
             variant={translationVariant ? 'caption' : 'body'}
             color="textSecondary"
             language={sourceLang}
+            numberOfLines={maxSourceLineCount}
             style={styles.sourceText}
           >
             {sourceText || PLACEHOLDER}
