@@ -14,10 +14,13 @@ async function openAboutScreen() {
 
 it('goes back one screen on a double tap', async () => {
   await openAboutScreen();
+  await pressControl('Terms of use');
 
   await doublePressControl('Back');
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'About Lisan' }),
+  ).toBeOnTheScreen();
 });
 
 it('opens one screen on a double tap', async () => {
@@ -32,11 +35,16 @@ it('opens one screen on a double tap', async () => {
 });
 
 it('closes only the picker on a double tap on its row', async () => {
-  await renderApp();
-  await pressControl('Text', 'tab');
-  await pressControl('Translate from: English');
+  const snapshot = {
+    base: 'USD',
+    rates: { EUR: 0.92, TRY: 32.5 },
+    fetchedAt: '2027-01-15T08:00:00.000Z',
+  };
+  await renderApp({ routes: { '/rates': () => snapshot } });
+  await pressControl('Currency');
+  await pressControl('Convert from: US Dollar');
 
-  await doublePressControl('Arabic', 'radio');
+  await doublePressControl('Euro, EUR', 'radio');
 
-  expect(screen.getByRole('heading', { name: 'Text' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Currency' })).toBeOnTheScreen();
 });
