@@ -13,12 +13,12 @@ from lisan.ocr.geometry import Rectangle, resize_pixels
 from lisan.ocr.sessions import MODEL_DIRECTORY, create_session
 
 # The detector's time and memory are proportional to its input's area.
-INPUT_PIXEL_COUNT = 550_000
+INPUT_PIXEL_COUNT = 500_000
 INPUT_SIDE_MULTIPLE = 32
 MAX_SCALE = 1.5
 MIN_SIDE_LENGTH = 6
-CHANNEL_MEANS = np.array([0.485, 0.456, 0.406], np.float32) * 255
-CHANNEL_DEVIATIONS = np.array([0.229, 0.224, 0.225], np.float32) * 255
+CHANNEL_MEANS = np.array([0.485, 0.456, 0.406], np.float32).reshape(3, 1, 1) * 255
+CHANNEL_DEVIATIONS = np.array([0.229, 0.224, 0.225], np.float32).reshape(3, 1, 1) * 255
 # Low thresholds keep faint lines. The recognizer's confidence removes the false ones.
 MIN_PIXEL_PROBABILITY = 0.2
 MIN_REGION_PROBABILITY = 0.35
@@ -36,7 +36,8 @@ def detect_lines(pixels: MatLike) -> list[Rectangle]:
         return []
     scale = min(MAX_SCALE, math.sqrt(INPUT_PIXEL_COUNT / size.prod()))
     input_size = np.maximum(1, np.round(size * scale / INPUT_SIDE_MULTIPLE)).astype(int) * INPUT_SIDE_MULTIPLE
-    tensor = ((resize_pixels(pixels, *input_size) - CHANNEL_MEANS) / CHANNEL_DEVIATIONS).transpose(2, 0, 1)[None]
+    channels = np.ascontiguousarray(resize_pixels(pixels, *input_size).transpose(2, 0, 1))
+    tensor = (channels[None] - CHANNEL_MEANS) / CHANNEL_DEVIATIONS
     probabilities = _load_detector().run(None, {"x": tensor})[0][0, 0]
     quadrilaterals = (corners.clip(0, input_size - 1) * size / input_size for corners in _find_boxes(probabilities))
     rotated_boxes = (cv2.minAreaRect(corners.astype(np.float32)) for corners in quadrilaterals)
@@ -50,15 +51,17 @@ def _find_boxes(probabilities: MatLike) -> Iterator[MatLike]:
     contours, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
     for contour in contours[:MAX_REGION_COUNT]:
         region = cv2.minAreaRect(contour)
-        corners = cv2.boxPoints(region).astype(np.int32)
-        region_mask = cv2.fillConvexPoly(np.zeros_like(mask), corners, 1)
-        if (
-            min(region[1]) >= MIN_REGION_SIDE_LENGTH
-            and cv2.mean(probabilities, region_mask)[0] >= MIN_REGION_PROBABILITY
-        ):
-            growth = UNCLIP_RATIO * math.prod(region[1]) / sum(region[1])
+        sides, corners = region[1], cv2.boxPoints(region).astype(np.int32)
+        if min(sides) >= MIN_REGION_SIDE_LENGTH and _average_polygon(probabilities, corners) >= MIN_REGION_PROBABILITY:
+            padding = UNCLIP_RATIO * math.prod(sides) / sum(sides)
             center, (width, height), angle = cv2.minAreaRect(corners)
-            yield cv2.boxPoints((center, (width + growth, height + growth), angle)).round()
+            yield cv2.boxPoints((center, (width + padding, height + padding), angle)).round()
+
+
+def _average_polygon(values: MatLike, corners: MatLike) -> float:
+    (left, top), (right, bottom) = corners.min(axis=0).clip(0), corners.max(axis=0)
+    window = values[top : bottom + 1, left : right + 1]
+    return cv2.mean(window, cv2.fillConvexPoly(np.zeros(window.shape, np.uint8), corners - (left, top), 1))[0]
 
 
 @cache

@@ -40,7 +40,7 @@ def create_frames(prediction: Prediction, *, has_turkish: bool, has_cjk: bool) -
     excluded_characters = set("" if has_cjk else LIRA_LOOKALIKES)
     frames = [{"": MIN_CANDIDATE_PROBABILITY**2} for _ in prediction.probabilities]
     for frame_index, class_index in np.argwhere(prediction.probabilities > MIN_CANDIDATE_PROBABILITY).tolist():
-        character = prediction.alphabet.item(class_index)
+        character = prediction.alphabet[class_index]
         if character not in excluded_characters:
             frames[frame_index][character] = prediction.probabilities.item(frame_index, class_index)
     if has_turkish:
@@ -57,6 +57,8 @@ def _calibrate_turkish_letters(frames: list[Frame], prediction: Prediction) -> N
         for letter in set("".join(LOG_ODDS_BIASES))
     }
     for index, frame in enumerate(frames):
+        if not any(map(str.isalpha, frame)):
+            continue
         for letter, lookalikes in TURKISH_LOOKALIKES.items():
             if not frame.keys().isdisjoint(lookalikes):
                 frame[letter] = evidence[letter][index]

@@ -67,7 +67,7 @@ def _assign_prices(prices: Sequence[Line], items: Sequence[Line]) -> dict[Line, 
     distances = {}
     for (item, aligned_rectangle), price in product(zip(items, aligned_rectangles, strict=True), prices):
         x, y = aligned_rectangle.get_offset(price.rectangle)
-        row_height = max(item.rectangle.height, price.rectangle.height)
+        row_height = (item.rectangle.height + price.rectangle.height) / 2
         if x > item.rectangle.width / 2 and abs(y) < MAX_ROW_OFFSET * row_height:
             # Left edges are compared, so that a long item on an adjacent row is not nearer than a short one.
             distances[item, price] = x + item.rectangle.width / 2 + ROW_OFFSET_WEIGHT * abs(y)

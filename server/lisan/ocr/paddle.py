@@ -88,7 +88,9 @@ class PaddleRecognizer:
 
 
 def _is_conclusive(words: Sequence[Word]) -> bool:
-    """No language model corrects a number, and a final one may be a price whose lira sign the fast model missed."""
+    """Return whether a fast reading is accepted. That model can read Ş as $, and omit the ₺ after a final number."""
+    if any(regex.search(r"\p{Sc}", word.text) for word in words):
+        return False
     numbers = [word for word in words if regex.search(r"\d", word.text)]
     return get_mean_confidence(words) >= MIN_FAST_LINE_CONFIDENCE and all(
         number.confidence >= MIN_FAST_NUMBER_CONFIDENCE and number != words[-1] for number in numbers

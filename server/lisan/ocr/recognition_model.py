@@ -28,12 +28,14 @@ NON_CJK_CLASS = regex.compile(rf"[\p{{Latin}}\p{{Sc}} -~¡¿«»°·•…–—
 class Prediction:
     probabilities: NDArray[np.float32]
     """One row for each frame (a vertical strip) of the line, and one column for each character of `alphabet`."""
-    alphabet: NDArray[np.str_]
+    alphabet: list[str]
     """The CTC blank is the empty string."""
+    class_indexes: dict[str, int]
 
     def sum_probabilities(self, characters: str) -> NDArray[np.float32]:
         """Return, for each frame, the probability that it shows one of `characters`."""
-        total: NDArray[np.float32] = self.probabilities[:, np.isin(self.alphabet, list(characters))].sum(axis=1)
+        indexes = [self.class_indexes[character] for character in characters if character in self.class_indexes]
+        total: NDArray[np.float32] = self.probabilities[:, indexes].sum(axis=1)
         return total
 
 
@@ -41,14 +43,15 @@ class RecognitionModel:
     def __init__(self, model: onnx.ModelProto, alphabet: list[str]) -> None:
         self._session = create_session(model.SerializeToString())
         self._input_height: int = self._session.get_inputs()[0].shape[2]
-        self._alphabet = np.array(alphabet)
+        self._alphabet = alphabet
+        self._class_indexes = {character: index for index, character in enumerate(alphabet)}
 
     def predict_characters(self, crop: MatLike) -> Prediction:
         line = resize_pixels(crop, math.ceil(crop.shape[1] * INPUT_HEIGHT / crop.shape[0]), INPUT_HEIGHT)
         aspect_ratio = line.shape[1] / INPUT_HEIGHT * _estimate_horizontal_scale(line)
         width = round(self._input_height * min(max(aspect_ratio, 1), MAX_INPUT_ASPECT_RATIO))
         tensor = resize_pixels(crop, width, self._input_height).transpose(2, 0, 1)[None].astype(np.float32) / 127.5 - 1
-        return Prediction(self._session.run(None, {"x": tensor})[0][0], self._alphabet)
+        return Prediction(self._session.run(None, {"x": tensor})[0][0], self._alphabet, self._class_indexes)
 
 
 @cache
