@@ -37,14 +37,14 @@ it('opens one screen on a double tap', async () => {
 it('closes only the picker on a double tap on its row', async () => {
   const snapshot = {
     base: 'USD',
-    rates: { EUR: 0.92, TRY: 32.5 },
+    rates: { SEK: 10.5, TRY: 32.5 },
     fetchedAt: '2027-01-15T08:00:00.000Z',
   };
   await renderApp({ routes: { '/rates': () => snapshot } });
   await pressControl('Currency');
   await pressControl('Convert from: US Dollar');
 
-  await doublePressControl('Euro, EUR', 'radio');
+  await doublePressControl('Swedish Krona, SEK', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Currency' })).toBeOnTheScreen();
 });
