@@ -38,6 +38,11 @@ def remove_added_dashes(output: str, source_sentence: str, language: str) -> str
     return output if language in RULES.copula_dash_languages else get_pattern("innerDash").sub(", ", output)
 
 
+def remove_added_punctuation(output: str, source_sentence: str) -> str:
+    """Remove the punctuation around the translation of a lone word."""
+    return get_pattern("outerPunctuation").sub("", output) if get_pattern("loneWord").match(source_sentence) else output
+
+
 def remove_added_labels(output: str, source_sentence: str) -> str:
     """Remove the "Category:" and "(disambiguation)" of encyclopedia titles, which models add to a short name."""
     return get_pattern("titleLabel").sub("", output) if get_pattern("shortName").match(source_sentence) else output

@@ -11,8 +11,9 @@ from lisan.data_files import PACKAGE_DATA_DIRECTORY
 from lisan.languages import TURKISH
 from lisan.schemas import CamelCaseModel
 from lisan.text.casing import is_acronym
-from lisan.text.rules import RULES, compile_pattern, get_pattern
+from lisan.text.rules import RULES, get_pattern
 from lisan.text.spelling import TURKISH_LETTERS, fold_text, is_spelling_of, to_turkish_lower_case, to_turkish_upper_case
+from lisan.text.suffixes import apply_harmony
 
 # An unlisted word takes its stem from a listed word that shares at least this many letters.
 MIN_STEM_LENGTH = 5
@@ -101,11 +102,7 @@ def _get_shared_stem(word: str, key: str) -> str:
 
 
 def _append_suffix(stem: str, ascii_suffix: str) -> str:
-    spelling = stem
-    rules = RULES.turkish_harmony.items()
-    for letter in ascii_suffix:
-        spelling += next((result for result, rule in rules if compile_pattern(rule).search(spelling + letter)), letter)
-    return spelling
+    return apply_harmony(stem, ascii_suffix, RULES.diacritics_harmony)
 
 
 def _copy_case(word: str, spelling: str) -> str:

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from lisan.languages import LANGUAGES, TURKISH
 from lisan.text.casing import capitalize_first, recase_sentence
-from lisan.text.cleanup import remove_added_dashes, remove_added_labels, remove_loops
+from lisan.text.cleanup import remove_added_dashes, remove_added_labels, remove_added_punctuation, remove_loops
 from lisan.text.diacritics import restore_diacritics
 from lisan.text.names import mask_dish_names, mask_turkish_names
 from lisan.text.placeholders import Placeholders
@@ -20,7 +20,7 @@ class ModelInput(NamedTuple):
     sentence: str
     masked: str
     revealed: str
-    """`masked`, with its numbers, codes and place names readable."""
+    """`masked`, with its numbers, codes and names readable."""
     placeholders: Placeholders
 
 
@@ -31,7 +31,8 @@ def translate_with_model(
 
     def run_model(texts: Iterable[str]) -> dict[str, str]:
         pending = list(dict.fromkeys(texts))
-        outputs = translate_sentences(pending, source, target) if pending else []
+        model_inputs = [_punctuate_lone_word(text, source, target) for text in pending]
+        outputs = translate_sentences(model_inputs, source, target) if pending else []
         return {text: _clean_output(output, text, target) for text, output in zip(pending, outputs, strict=True)}
 
     inputs = [_prepare_input(sentence, source, target) for sentence in dict.fromkeys(sentences)]
@@ -58,7 +59,7 @@ def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
     else:
         masked = recase_sentence(masked, source)
     if LANGUAGES[target].script == "Latn":
-        masked = mask_turkish_names(masked, target, placeholders)
+        masked = mask_turkish_names(masked, source, target, placeholders)
     rewritten = apply_rewrites(masked, RULES.input_rewrites.get(f"{source}-{target}", []), placeholders)
     masked = capitalize_first(rewritten, source) if masked[0].isupper() else rewritten
     if masked[-1].isalnum() and not get_pattern("questionMark").search(masked) and is_question(masked, source):
@@ -66,7 +67,13 @@ def _prepare_input(sentence: str, source: str, target: str) -> ModelInput:
     return ModelInput(sentence, masked, placeholders.reveal_tokens(masked), placeholders)
 
 
+def _punctuate_lone_word(text: str, source: str, target: str) -> str:
+    """Some models read an unpunctuated word as a page title, and replace it: "Hasan" gives "Ischia Island"."""
+    return text + RULES.lone_word_endings.get(f"{source}-{target}", "") if get_pattern("loneWord").match(text) else text
+
+
 def _clean_output(output: str, model_input: str, target: str) -> str:
+    output = remove_added_punctuation(output, model_input)
     output = remove_added_labels(remove_added_dashes(output, model_input, target), model_input)
     return remove_loops(output, model_input).strip() or model_input
 

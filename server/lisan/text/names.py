@@ -1,10 +1,10 @@
-"""Placeholders for the dishes and places in a sentence, whose names the models translate word by word or replace."""
+"""Placeholders for the dishes, places and people in a sentence, whose names the models translate or replace."""
 
 from functools import cache
 
 import regex
 
-from lisan.languages import TURKISH
+from lisan.languages import ENGLISH, TURKISH
 from lisan.text.casing import lower_english_initial
 from lisan.text.glossary import GlossaryEntry, find_glossary_entry
 from lisan.text.menu_items import find_leading_entry
@@ -16,15 +16,17 @@ from lisan.text.spelling import fold_text, is_spelling_of, to_turkish_lower_case
 MAX_SENTENCE_LENGTH = 60
 
 
-def mask_turkish_names(sentence: str, target: str, placeholders: Placeholders) -> str:
-    """Protect the names that the translation must copy: Turkish places and, if `target` is Turkish, dishes."""
+def mask_turkish_names(sentence: str, source: str, target: str, placeholders: Placeholders) -> str:
+    """Protect the Turkish names that the translation must copy: places, people and, into Turkish, dishes."""
     if len(sentence) > MAX_SENTENCE_LENGTH:
         return sentence
 
     def mask_word(word: regex.Match[str]) -> str:
-        name = _find_place_name(word[0], sentence[word.end() :])
+        name = _find_listed_name(word[0], sentence[word.end() :], source)
         if not name and target == TURKISH:
             name = _find_borrowed_dish_name(word[0])
+        if not name and source == ENGLISH and get_pattern("turkishSpelledName").match(word[0]):
+            name = word[0]
         return placeholders.add_token(name) if name else word[0]
 
     return get_pattern("wholeWord").sub(mask_word, sentence)
@@ -37,11 +39,14 @@ def mask_dish_names(sentence: str, placeholders: Placeholders) -> str:
     return get_pattern("wordRun").sub(lambda run: _mask_dishes(run[0].split(" "), placeholders), sentence)
 
 
-def _find_place_name(word: str, following_text: str) -> str | None:
-    """A name that is also a common word ("Bebek") needs a capital, and a suffix or a word of travel after it."""
-    name = _index_place_names().get(fold_text(word))
+def _find_listed_name(word: str, following_text: str, source: str) -> str | None:
+    name = _index_names().get(fold_text(word))
     if not name or not is_spelling_of(word, name):
         return None
+    # In another language, "Ibrahim" is not a misspelling of "İbrahim".
+    if name in RULES.personal_names:
+        return name if source == TURKISH else None
+    # A name that is also a common word ("Bebek") needs a capital, and a suffix or a word of travel after it.
     has_context = word[0].isupper() and get_pattern("placeContext").match(fold_text(following_text))
     return name if has_context or name in RULES.place_names else None
 
@@ -78,5 +83,5 @@ def _find_stem(text: str) -> str:
 
 
 @cache
-def _index_place_names() -> dict[str, str]:
-    return {fold_text(name): name for name in RULES.place_names | RULES.ambiguous_place_names}
+def _index_names() -> dict[str, str]:
+    return {fold_text(name): name for name in RULES.place_names | RULES.ambiguous_place_names | RULES.personal_names}

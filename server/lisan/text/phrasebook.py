@@ -5,7 +5,7 @@ from functools import cache
 from pydantic import Field, TypeAdapter
 
 from lisan.data_files import PACKAGE_DATA_DIRECTORY
-from lisan.languages import ENGLISH, TURKISH
+from lisan.languages import ENGLISH
 from lisan.schemas import CamelCaseModel
 from lisan.text.rules import RULES, get_pattern
 from lisan.text.sentences import is_question
@@ -20,16 +20,16 @@ class Phrase(CamelCaseModel):
 
 def translate_phrase(text: str, source: str, target: str) -> str | None:
     """Return the phrasebook's translation of `text`, or None. A statement never matches a question."""
-    match = _index_phrases(source).get(_create_phrase_key(text, source))
+    match = _index_translations(source, target).get(_create_phrase_key(text, source))
     if not match:
         return None
-    spelling, phrase = match
-    if target not in phrase.text or not is_spelling_of(text, spelling):
+    spelling, translation = match
+    if not is_spelling_of(text, spelling):
         return None
     full_stop = get_pattern("finalFullStop")
     if full_stop.search(text):
-        return phrase.text[target]
-    return full_stop.sub("!" if text.endswith("!") else "", phrase.text[target])
+        return translation
+    return full_stop.sub("!" if text.endswith("!") else "", translation)
 
 
 @cache
@@ -45,12 +45,11 @@ def _create_phrase_key(text: str, language: str) -> str:
 
 
 @cache
-def _index_phrases(language: str) -> dict[str, tuple[str, Phrase]]:
-    phrases = [phrase for phrase in load_phrases() if language in phrase.text]
-    if language == ENGLISH:
-        pairs = RULES.english_phrases.items()
-        phrases += [Phrase(id=english, text={ENGLISH: english, TURKISH: turkish}) for english, turkish in pairs]
-    variants = [(variant, phrase) for phrase in phrases for variant in phrase.variants.get(language, [])]
-    # A phrase's own text comes last, so it replaces an equal variant of another phrase.
-    spellings = variants + [(phrase.text[language], phrase) for phrase in phrases]
-    return {_create_phrase_key(spelling, language): (spelling, phrase) for spelling, phrase in spellings}
+def _index_translations(source: str, target: str) -> dict[str, tuple[str, str]]:
+    """Return pairs of a spelling and its translation, by phrase key. Of pairs with equal keys, the last one stays."""
+    phrases = [phrase for phrase in load_phrases() if source in phrase.text and target in phrase.text]
+    pairs = [(variant, phrase.text[target]) for phrase in phrases for variant in phrase.variants.get(source, [])]
+    pairs += [(phrase.text[source], phrase.text[target]) for phrase in phrases]
+    if source == ENGLISH:
+        pairs += RULES.english_phrases.get(target, {}).items()
+    return {_create_phrase_key(spelling, source): (spelling, translation) for spelling, translation in pairs}

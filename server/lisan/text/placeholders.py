@@ -3,10 +3,8 @@
 import regex
 
 from lisan.languages import ENGLISH, TURKISH
-from lisan.text.rules import RULES, compile_pattern, get_pattern
-
-# A suffix would break a link, so it moves to this Turkish word for "address".
-ADDRESS_TERM = "adresi"
+from lisan.text.rules import get_pattern
+from lisan.text.suffixes import attach_ending
 
 
 class Placeholders:
@@ -46,7 +44,7 @@ class Placeholders:
         return get_pattern(pattern_name).sub(mask_token, sentence)
 
     def reveal_tokens(self, masked: str) -> str:
-        """Put back the numbers, codes and place names, because a model words a sentence better with them."""
+        """Put back the numbers, codes and names, because a model words a sentence better with them."""
         if not self._tokens:
             return masked
         return get_pattern("placeholder").sub(lambda match: self._tokens.get(match[1], match[1]) + match[2], masked)
@@ -69,27 +67,14 @@ class Placeholders:
                 return "" if match[1] in self._values else match[0]
             value = remaining.pop(match[1])
             if language == TURKISH:
-                return _attach_turkish_suffix(value, match[2])
+                return attach_ending(value, match[2])
             # Any suffix but the possessive was copied from Turkish.
             return value + (match[2] if match[2][1:] == "s" else "")
 
-        restored = get_pattern("placeholder").sub(restore_value, output)
+        pattern_name = "turkishPlaceholder" if language == TURKISH else "placeholder"
+        restored = get_pattern(pattern_name).sub(restore_value, output)
         return " ".join([*restored.split(), *remaining.values()])
 
 
 def _find_digit_runs(text: str) -> set[str]:
     return {digits[0] for digits in get_pattern("digits").finditer(text)}
-
-
-def _attach_turkish_suffix(value: str, suffix: str) -> str:
-    """Attach the `suffix` (with its apostrophe) that the model gave to the placeholder of `value`."""
-    if not suffix:
-        return value
-    if value in RULES.turkish_terms:
-        forms = RULES.turkish_terms[value].items()
-        return next(
-            (form for case, form in forms if compile_pattern(RULES.turkish_suffixes[case]).match(suffix)), value
-        )
-    if get_pattern("address").match(value):
-        return f"{value} {_attach_turkish_suffix(ADDRESS_TERM, suffix)}"
-    return value + suffix

@@ -5,8 +5,8 @@ from lisan.engine.service import TranslationEngine
 from lisan.translation.pipeline import translate_texts
 
 CASES = [
-    *read_travel_cases(VECTORS_DIRECTORY / "travel_cases.jsonl"),
-    *read_travel_cases(VECTORS_DIRECTORY / "regression_cases.jsonl"),
+    *read_travel_cases(VECTORS_DIRECTORY / "travel-cases.jsonl"),
+    *read_travel_cases(VECTORS_DIRECTORY / "regression-cases.jsonl"),
 ]
 
 

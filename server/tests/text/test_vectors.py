@@ -11,6 +11,7 @@ from lisan.text.diacritics import restore_diacritics
 from lisan.text.glossary import find_glossary_entry
 from lisan.text.normalization import normalize_text
 from lisan.text.sentences import is_question, split_sentences
+from lisan.text.suffixes import attach_ending
 from lisan.translation.pipeline import translate_texts
 
 VECTORS = json.loads((VECTORS_DIRECTORY / "text_pipeline.json").read_bytes())
@@ -21,6 +22,7 @@ STEPS = {
     "splitSentences": split_sentences,
     "isQuestion": is_question,
     "findGlossaryEntry": lambda text: getattr(find_glossary_entry(text), "turkish", None),
+    "attachEnding": attach_ending,
     "removeLoops": remove_loops,
     "removeAddedDashes": remove_added_dashes,
 }

@@ -40,6 +40,13 @@ export function removeAddedDashes(output, sourceSentence, language) {
     : replaceMatches('innerDash', cleaned, ', ');
 }
 
+/** Removes the punctuation around the translation of a lone word. */
+export function removeAddedPunctuation(output, sourceSentence) {
+  return getPattern('loneWord').test(sourceSentence)
+    ? replaceMatches('outerPunctuation', output, '')
+    : output;
+}
+
 /** Removes the "Category:" and "(disambiguation)" of encyclopedia titles, which models add to a short name. */
 export function removeAddedLabels(output, sourceSentence) {
   return getPattern('shortName').test(sourceSentence)

@@ -2,7 +2,7 @@
 import { getTextRules } from '../../constants/languageData';
 import { TURKISH } from '../../constants/languages';
 import { isAcronym, startsWithUpperCase } from './casing';
-import { compilePattern, getPattern, replaceMatches } from './rules';
+import { getPattern, replaceMatches } from './rules';
 import {
   foldText,
   hasTurkishLetters,
@@ -10,6 +10,7 @@ import {
   toTurkishLowerCase,
   toTurkishUpperCase,
 } from './spelling';
+import { applyHarmony } from './suffixes';
 
 // An unlisted word takes its stem from a listed word that shares at least this many letters.
 const MIN_STEM_LENGTH = 5;
@@ -113,13 +114,7 @@ function getSharedStem(word, key) {
 }
 
 function appendSuffix(stem, asciiSuffix) {
-  const rules = Object.entries(getTextRules().turkishHarmony);
-  return [...asciiSuffix].reduce((spelling, letter) => {
-    const [result] = rules.find(([, rule]) =>
-      compilePattern(rule).test(spelling + letter),
-    ) ?? [letter];
-    return spelling + result;
-  }, stem);
+  return applyHarmony(stem, asciiSuffix, getTextRules().diacriticsHarmony);
 }
 
 function copyCase(word, spelling) {

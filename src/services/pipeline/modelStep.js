@@ -2,7 +2,12 @@
 import { getTextRules } from '../../constants/languageData';
 import { LANGUAGES_BY_CODE, TURKISH } from '../../constants/languages';
 import { capitalizeFirst, recaseSentence, startsWithUpperCase } from './casing';
-import { removeAddedDashes, removeAddedLabels, removeLoops } from './cleanup';
+import {
+  removeAddedDashes,
+  removeAddedLabels,
+  removeAddedPunctuation,
+  removeLoops,
+} from './cleanup';
 import { restoreDiacritics } from './diacritics';
 import { maskDishNames, maskTurkishNames } from './names';
 import { Placeholders } from './placeholders';
@@ -55,7 +60,7 @@ function prepareInput(sentence, { source, target, diacritics }) {
     masked = recaseSentence(masked, source);
   }
   if (LANGUAGES_BY_CODE[target].script === 'Latn') {
-    masked = maskTurkishNames(masked, target, placeholders);
+    masked = maskTurkishNames(masked, source, target, placeholders);
   }
   const rules = getTextRules().inputRewrites[`${source}-${target}`];
   const rewritten = applyRewrites(masked, rules, placeholders);
@@ -75,8 +80,13 @@ function prepareInput(sentence, { source, target, diacritics }) {
 
 async function runModel(texts, { source, target, translateSentences }) {
   const pending = [...new Set(texts)];
+  const modelInputs = pending.map(text =>
+    punctuateLoneWord(text, source, target),
+  );
   const outputs =
-    pending.length > 0 ? await translateSentences(pending, source, target) : [];
+    pending.length > 0
+      ? await translateSentences(modelInputs, source, target)
+      : [];
   return new Map(
     pending.map((text, index) => [
       text,
@@ -85,8 +95,19 @@ async function runModel(texts, { source, target, translateSentences }) {
   );
 }
 
+/** Some models read an unpunctuated word as a page title, and replace it: "Hasan" gives "Ischia Island". */
+function punctuateLoneWord(text, source, target) {
+  const ending = getTextRules().loneWordEndings[`${source}-${target}`] ?? '';
+  return getPattern('loneWord').test(text) ? text + ending : text;
+}
+
 function cleanOutput(output, modelInput, target) {
-  const withoutDashes = removeAddedDashes(output, modelInput, target);
+  const withoutPunctuation = removeAddedPunctuation(output, modelInput);
+  const withoutDashes = removeAddedDashes(
+    withoutPunctuation,
+    modelInput,
+    target,
+  );
   const withoutLabels = removeAddedLabels(withoutDashes, modelInput);
   return removeLoops(withoutLabels, modelInput).trim() || modelInput;
 }

@@ -1,6 +1,6 @@
-// Placeholders for the dishes and places in a sentence, whose names the models translate word by word or replace.
+// Placeholders for the dishes, places and people in a sentence, whose names the models translate or replace.
 import { getTextRules } from '../../constants/languageData';
-import { TURKISH } from '../../constants/languages';
+import { ENGLISH, TURKISH } from '../../constants/languages';
 import { lowerEnglishInitial, startsWithUpperCase } from './casing';
 import { findGlossaryEntry } from './glossary';
 import { memoize } from './memoize';
@@ -11,21 +11,33 @@ import { foldText, isSpellingOf, toTurkishLowerCase } from './spelling';
 // A longer sentence gives the model enough context to recognize a name.
 const MAX_SENTENCE_LENGTH = 60;
 
-const getPlaceNameIndex = memoize(() => {
-  const { placeNames, ambiguousPlaceNames } = getTextRules();
-  const names = [...placeNames, ...ambiguousPlaceNames];
+const getNameIndex = memoize(() => {
+  const { placeNames, ambiguousPlaceNames, personalNames } = getTextRules();
+  const names = [...placeNames, ...ambiguousPlaceNames, ...personalNames];
   return new Map(names.map(name => [foldText(name), name]));
 });
 
-/** Protects the names that the translation must copy: Turkish places and, if `target` is Turkish, dishes. */
-export function maskTurkishNames(sentence, target, placeholders) {
+/** Protects the Turkish names that the translation must copy: places, people and, into Turkish, dishes. */
+export function maskTurkishNames(sentence, source, target, placeholders) {
   if (sentence.length > MAX_SENTENCE_LENGTH) {
     return sentence;
   }
   return replaceMatches('wholeWord', sentence, (word, start) => {
-    const name =
-      findPlaceName(word, sentence.slice(start + word.length)) ??
-      (target === TURKISH ? findBorrowedDishName(word) : null);
+    let name = findListedName(
+      word,
+      sentence.slice(start + word.length),
+      source,
+    );
+    if (!name && target === TURKISH) {
+      name = findBorrowedDishName(word);
+    }
+    if (
+      !name &&
+      source === ENGLISH &&
+      getPattern('turkishSpelledName').test(word)
+    ) {
+      name = word;
+    }
     return name ? placeholders.addToken(name) : word;
   });
 }
@@ -40,12 +52,16 @@ export function maskDishNames(sentence, placeholders) {
   );
 }
 
-/** A name that is also a common word ("Bebek") needs a capital, and a suffix or a word of travel after it. */
-function findPlaceName(word, followingText) {
-  const name = getPlaceNameIndex().get(foldText(word));
+function findListedName(word, followingText, source) {
+  const name = getNameIndex().get(foldText(word));
   if (!name || !isSpellingOf(word, name)) {
     return null;
   }
+  // In another language, "Ibrahim" is not a misspelling of "İbrahim".
+  if (getTextRules().personalNames.includes(name)) {
+    return source === TURKISH ? name : null;
+  }
+  // A name that is also a common word ("Bebek") needs a capital, and a suffix or a word of travel after it.
   const hasContext =
     startsWithUpperCase(word) &&
     getPattern('placeContext').test(foldText(followingText));

@@ -3,46 +3,37 @@ import {
   getPhrasebookCategories,
   getTextRules,
 } from '../../constants/languageData';
-import { ENGLISH, TURKISH } from '../../constants/languages';
+import { ENGLISH } from '../../constants/languages';
 import { memoize } from './memoize';
 import { getPattern, replaceMatches } from './rules';
 import { isQuestion } from './sentences';
 import { foldCase, isSpellingOf } from './spelling';
 
-const getPhraseIndex = memoize(language => {
+/** Returns pairs of a spelling and its translation, by phrase key. Of pairs with equal keys, the last one stays. */
+const getTranslationIndex = memoize(direction => {
+  const [source, target] = direction.split(' ');
   const phrases = getPhrasebookCategories()
     .flatMap(category => category.phrases)
-    .filter(phrase => phrase.text[language])
+    .filter(({ text }) => text[source] && text[target])
     .sort((first, second) => (first.id < second.id ? -1 : 1));
-  if (language === ENGLISH) {
-    const pairs = Object.entries(getTextRules().englishPhrases);
-    phrases.push(
-      ...pairs.map(([english, turkish]) => ({
-        text: { [ENGLISH]: english, [TURKISH]: turkish },
-      })),
-    );
+  const pairs = [
+    ...phrases.flatMap(({ text, variants }) =>
+      (variants?.[source] ?? []).map(variant => [variant, text[target]]),
+    ),
+    ...phrases.map(({ text }) => [text[source], text[target]]),
+  ];
+  if (source === ENGLISH) {
+    pairs.push(...Object.entries(getTextRules().englishPhrases[target] ?? {}));
   }
-  const variants = phrases.flatMap(phrase =>
-    (phrase.variants?.[language] ?? []).map(spelling => ({ spelling, phrase })),
-  );
-  const texts = phrases.map(phrase => ({
-    spelling: phrase.text[language],
-    phrase,
-  }));
-  // A phrase's own text comes last, so it replaces an equal variant of another phrase.
-  return new Map(
-    [...variants, ...texts].map(match => [
-      createPhraseKey(match.spelling, language),
-      match,
-    ]),
-  );
+  return new Map(pairs.map(pair => [createPhraseKey(pair[0], source), pair]));
 });
 
 /** Returns the phrasebook's translation of `text`, or null. A statement never matches a question. */
 export function translatePhrase(text, source, target) {
-  const match = getPhraseIndex(source).get(createPhraseKey(text, source));
-  const translation = match?.phrase.text[target];
-  if (!translation || !isSpellingOf(text, match.spelling)) {
+  const index = getTranslationIndex(`${source} ${target}`);
+  const [spelling, translation] =
+    index.get(createPhraseKey(text, source)) ?? [];
+  if (!translation || !isSpellingOf(text, spelling)) {
     return null;
   }
   const fullStop = getPattern('finalFullStop');

@@ -1,16 +1,7 @@
 // Placeholders for the parts of a sentence that a model must not alter. The models copy Z1, Z2, … reliably.
-import { getTextRules } from '../../constants/languageData';
 import { ENGLISH, TURKISH } from '../../constants/languages';
-import {
-  compilePattern,
-  findMatches,
-  getOwnValue,
-  getPattern,
-  replaceMatches,
-} from './rules';
-
-// A suffix would break a link, so it moves to this Turkish word for "address".
-const ADDRESS_TERM = 'adresi';
+import { findMatches, getPattern, replaceMatches } from './rules';
+import { attachEnding } from './suffixes';
 
 /** The values that the placeholders of one sentence stand for. */
 export class Placeholders {
@@ -52,7 +43,7 @@ export class Placeholders {
     });
   }
 
-  /** Puts back the numbers, codes and place names, because a model words a sentence better with them. */
+  /** Puts back the numbers, codes and names, because a model words a sentence better with them. */
   revealTokens(masked) {
     return replaceMatches(
       'placeholder',
@@ -81,7 +72,7 @@ export class Placeholders {
       [...this.values].filter(([key]) => !(isRevealed && this.tokens.has(key))),
     );
     const restored = replaceMatches(
-      'placeholder',
+      language === TURKISH ? 'turkishPlaceholder' : 'placeholder',
       output,
       (text, key, suffix) => {
         const value = remaining.get(key);
@@ -89,7 +80,7 @@ export class Placeholders {
           return this.values.has(key) ? '' : text;
         }
         if (language === TURKISH) {
-          return attachTurkishSuffix(value, suffix);
+          return attachEnding(value, suffix);
         }
         // Any suffix but the possessive was copied from Turkish.
         return suffix.slice(1) === 's' ? value + suffix : value;
@@ -104,22 +95,4 @@ export class Placeholders {
 
 function findDigitRuns(input) {
   return findMatches(getPattern('digits'), input).map(({ text }) => text);
-}
-
-/** Attaches the `suffix` (with its apostrophe) that the model gave to the placeholder of `value`. */
-function attachTurkishSuffix(value, suffix) {
-  if (!suffix) {
-    return value;
-  }
-  const { turkishSuffixes, turkishTerms } = getTextRules();
-  const forms = getOwnValue(turkishTerms, value);
-  if (forms) {
-    const formName = Object.keys(forms).find(name =>
-      compilePattern(turkishSuffixes[name]).test(suffix),
-    );
-    return forms[formName] ?? value;
-  }
-  return getPattern('address').test(value)
-    ? `${value} ${attachTurkishSuffix(ADDRESS_TERM, suffix)}`
-    : value + suffix;
 }

@@ -30,6 +30,12 @@ export function replaceMatches(patternName, text, replacement) {
   );
 }
 
+export function findMatchingKey(patternsByKey, text) {
+  return Object.keys(patternsByKey).find(key =>
+    compilePattern(patternsByKey[key]).test(text),
+  );
+}
+
 /** `wordLists` holds words by language code. Those under `default` apply to every language. */
 export function isListed(word, wordLists, language) {
   return [wordLists.default, wordLists[language]].some(list =>

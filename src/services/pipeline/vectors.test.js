@@ -8,6 +8,7 @@ import { restoreDiacritics } from './diacritics';
 import { findGlossaryEntry } from './glossary';
 import { normalizeText } from './normalization';
 import { isQuestion, splitSentences } from './sentences';
+import { attachEnding } from './suffixes';
 
 const STEPS = {
   normalizeText,
@@ -16,6 +17,7 @@ const STEPS = {
   splitSentences,
   isQuestion,
   findGlossaryEntry: text => findGlossaryEntry(text)?.turkish ?? null,
+  attachEnding,
   removeLoops,
   removeAddedDashes,
 };
