@@ -34,6 +34,7 @@ DOT_LEADER = regex.compile(
 MIN_FAST_ASPECT_RATIO = 8
 MIN_FAST_LINE_CONFIDENCE = 0.955
 MIN_FAST_NUMBER_CONFIDENCE = 0.975
+MAX_FAST_EXPECTED_ERROR_COUNT = 2.4
 # The fast model is no longer tried once its rejected readings outnumber its accepted ones by this count.
 MAX_NET_REJECTION_COUNT = 4
 
@@ -89,11 +90,12 @@ class PaddleRecognizer:
 
 def _is_conclusive(words: Sequence[Word]) -> bool:
     """Return whether a fast reading is accepted. That model can read Ş as $, and omit the ₺ after a final number."""
-    if any(regex.search(r"\p{Sc}", word.text) for word in words):
-        return False
     numbers = [word for word in words if regex.search(r"\d", word.text)]
-    return get_mean_confidence(words) >= MIN_FAST_LINE_CONFIDENCE and all(
-        number.confidence >= MIN_FAST_NUMBER_CONFIDENCE and number != words[-1] for number in numbers
+    return (
+        get_mean_confidence(words) >= MIN_FAST_LINE_CONFIDENCE
+        and sum((1 - word.confidence) * len(word.text) for word in words) <= MAX_FAST_EXPECTED_ERROR_COUNT
+        and all(number.confidence >= MIN_FAST_NUMBER_CONFIDENCE and number != words[-1] for number in numbers)
+        and not any(regex.search(r"\p{Sc}", word.text) for word in words)
     )
 
 
