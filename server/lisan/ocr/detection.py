@@ -13,7 +13,7 @@ from lisan.ocr.geometry import Rectangle, resize_pixels
 from lisan.ocr.sessions import MODEL_DIRECTORY, create_session
 
 # The detector's time and memory are proportional to its input's area.
-INPUT_PIXEL_COUNT = 500_000
+INPUT_PIXEL_COUNT = 550_000
 INPUT_SIDE_MULTIPLE = 32
 MAX_SCALE = 1.5
 MIN_SIDE_LENGTH = 6
