@@ -24,7 +24,7 @@ module.exports = defineConfig({
       name: `screenshots-${languageTag}`,
       testDir: 'e2e/screenshots',
       testMatch: '*.js',
-      use: { languageTag, deviceScaleFactor: 1 },
+      use: { languageTag, deviceScaleFactor: 1.5 },
     })),
   ],
 });

@@ -68,6 +68,8 @@ export default defineConfig({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // jsxPlugin adds this import, so the dependency scan does not find it.
+    include: ['react/jsx-runtime'],
     // It locates its WebAssembly file relative to its own module.
     exclude: ['onnxruntime-web'],
     rolldownOptions: {

@@ -56,7 +56,7 @@ const { result } = concurrently(
     },
     {
       name: 'preview',
-      command: `vite --config dev/preview/vite.config.mjs --port ${PORTS.preview} --clearScreen false`,
+      command: `wait-on http-get://127.0.0.1:${PORTS.api}/health && vite --config dev/preview/vite.config.mjs --port ${PORTS.preview} --clearScreen false`,
     },
   ].filter(Boolean),
   { prefix: 'name', prefixColors: 'auto', killOthersOn: ['failure'] },

@@ -13,7 +13,7 @@ export function Badge({ label, icon, tone = 'neutral' }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={12} />}
-      <Text variant="badge" color={foreground}>
+      <Text variant="badge" color={foreground} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>
