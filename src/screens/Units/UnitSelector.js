@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
-import { Text } from '../../components/common';
+import { Text, useBottomPadding } from '../../components/common';
 import { OptionRow } from '../../components/OptionRow';
 import { SelectorButton } from '../../components/SelectorButton';
 import { SymbolBadge } from '../../components/SymbolBadge';
@@ -12,15 +12,18 @@ import { useStyles } from '../../hooks/useStyles';
 import { listUnits } from '../../services/tools/units';
 import { radii, spacing } from '../../theme/tokens';
 
+const MAX_LIST_WIDTH = 400;
+const MAX_LIST_HEIGHT_RATIO = 0.8;
+
 /**
  * Selects the unit of one `side`. The library's own trigger has no role or pressed state, so it is hidden and
- * a `SelectorButton` opens the list. The list is centred, since a small phone has no room for it under the result.
+ * a `SelectorButton` opens the list. The list is a bottom sheet, since a small phone has no room for it under the result.
  */
 export function UnitSelector({ side, category, unit, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const listWidth = useWindowDimensions().width - 2 * spacing.xl;
+  const listFrame = useListFrame();
   const dropdownRef = useRef(null);
   const options = useMemo(
     () =>
@@ -54,7 +57,8 @@ export function UnitSelector({ side, category, unit, onSelect }) {
       />
       <Dropdown
         ref={dropdownRef}
-        mode="modal"
+        // The library ignores mode="modal" on most screens with a pixel ratio below 2.
+        mode="auto"
         dropdownPosition="bottom"
         autoScroll={false}
         data={options}
@@ -76,10 +80,22 @@ export function UnitSelector({ side, category, unit, onSelect }) {
         }}
         activeColor={colors.primarySurface}
         backgroundColor={colors.backdrop}
-        containerStyle={[styles.list, { width: listWidth }]}
+        containerStyle={[styles.list, listFrame]}
       />
     </View>
   );
+}
+
+function useListFrame() {
+  const { width, height } = useWindowDimensions();
+  const bottom = useBottomPadding();
+  const listWidth = Math.min(width - 2 * spacing.lg, MAX_LIST_WIDTH);
+  return {
+    bottom,
+    left: (width - listWidth) / 2,
+    width: listWidth,
+    maxHeight: height * MAX_LIST_HEIGHT_RATIO,
+  };
 }
 
 function renderOption({ name, symbol }, isSelected) {
@@ -89,7 +105,6 @@ function renderOption({ name, symbol }, isSelected) {
       aria-label={name}
       isSelected={isSelected}
       title={name}
-
       leading={<SymbolBadge symbol={symbol} isOnTint={isSelected} />}
     />
   );
@@ -100,8 +115,7 @@ const createStyles = colors =>
     hidden: { display: 'none' },
     title: { padding: spacing.lg, paddingBottom: spacing.md },
     list: {
-      maxWidth: 380,
-      maxHeight: '85%',
+      position: 'absolute',
       overflow: 'hidden',
       backgroundColor: colors.surface,
       borderColor: colors.border,
