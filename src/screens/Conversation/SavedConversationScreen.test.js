@@ -54,7 +54,7 @@ it('shows the languages, the date and the number of turns', async () => {
   await openSavedConversation();
 
   expect(
-    screen.getByText('English – Turkish · 14 Jan 2027 · 2 turns'),
+    screen.getByText('English – Turkish · 14 Jan 2027 · 2 messages'),
   ).toBeOnTheScreen();
 });
 
