@@ -34,6 +34,7 @@ test('currency with long names and a huge amount', async ({ phone }) => {
     currencyPair: { from: 'KWD', to: 'BAM' },
   });
   await fillField(phone, 'currency.amount', '999999999999.99');
+  await phone.getControl(phone.t('tools.currency.amount'), 'textbox').blur();
   await phone.captureScreenshots('currency-huge');
 });
 

@@ -40,7 +40,7 @@ export function DishDetails({ glossaryId }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.sm },
+  details: { gap: spacing.sm, paddingBottom: spacing.xs },
   ingredients: {
     flexDirection: 'row',
     flexWrap: 'wrap',

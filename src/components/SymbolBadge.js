@@ -34,5 +34,9 @@ const createStyles = colors =>
       backgroundColor: colors.primarySurface,
       borderRadius: radii.round,
     },
-    onTint: { backgroundColor: colors.surface },
+    onTint: {
+      backgroundColor: colors.surface,
+      borderColor: colors.primaryBorder,
+      borderWidth: 1,
+    },
   });

@@ -22,7 +22,7 @@ export function EmptyState({ icon, tone, title, message, children }) {
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered>
+      <Text color="textSecondary" isCentered style={styles.message}>
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   icon: { marginBottom: spacing.md },
+  message: { maxWidth: 326 },
   actions: {
     gap: spacing.sm,
     minWidth: 220,

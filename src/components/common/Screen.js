@@ -20,6 +20,7 @@ import { spacing } from '../../theme/tokens';
 export function Screen({
   header,
   footer,
+  hasFooterDivider = false,
   isScrollable = true,
   keyboardOffset = spacing.xl,
   scrollRef,
@@ -36,6 +37,10 @@ export function Screen({
     paddingRight: insets.right,
     backgroundColor: colors.background,
   };
+  const dividerStyle = hasFooterDivider && [
+    styles.footerDivider,
+    { borderColor: colors.border },
+  ];
   return (
     <View style={[styles.fill, frameStyle]}>
       {isFocused && (
@@ -67,7 +72,11 @@ export function Screen({
           </View>
         </KeyboardAvoidingView>
       )}
-      {footer && <View style={[styles.content, bottomStyle]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.content, bottomStyle, dividerStyle]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -90,4 +99,5 @@ const styles = StyleSheet.create({
   },
   scrollContent: { flexGrow: 1 },
   aboveFooter: { paddingBottom: spacing.sm },
+  footerDivider: { paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,10 +80,9 @@ export const TurnBubble = memo(function TurnBubbleContent({
           {BUSY_STATUSES.includes(turn.status) && <Spinner />}
           {Boolean(translatedText) && (
             <Icon
-              icon={isSpeaking ? Square : Volume2}
+              icon={isSpeaking ? CircleStop : Volume2}
               color={isSpeaking ? 'primary' : 'textSecondary'}
               size={16}
-              isFilled={isSpeaking}
             />
           )}
         </View>

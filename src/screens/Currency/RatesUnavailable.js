@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,11 +27,7 @@ export function RatesUnavailable({ rates }) {
         `tools.currency.unavailable.${rates.isOnline ? 'failed' : 'offline'}`,
       )}
     >
-      <Button
-        icon={RotateCcw}
-        label={t('common.retry')}
-        onPress={rates.refreshRates}
-      />
+      <Button label={t('common.retry')} onPress={rates.refreshRates} />
     </EmptyState>
   );
 }

@@ -47,9 +47,9 @@ function Notice({ kind, isCompact, onRetry }) {
     >
       {onRetry && (
         <Button
-          variant="secondary"
+          variant={isCompact ? 'secondary' : 'primary'}
           isCompact={isCompact}
-          icon={RotateCcw}
+          icon={isCompact ? RotateCcw : undefined}
           label={t('common.retry')}
           onPress={onRetry}
         />

@@ -59,6 +59,7 @@ function Offer({ reason, onClose }) {
       header={<Header dismissal="close" />}
       // At a large text size a fixed footer would cover the plans.
       footer={!hasLargeText && actions}
+      hasFooterDivider={isShort}
     >
       <Hero
         icon={hasSpaceForIcon ? Sparkles : null}

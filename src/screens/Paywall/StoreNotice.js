@@ -10,8 +10,8 @@ import { Banner } from '../../components/common';
 const NOTICES = {
   store_unavailable: { tone: 'warning', icon: Store },
   store_unreachable: { tone: 'error', icon: WifiOff },
-  purchase_cancelled: { tone: 'neutral', icon: Info },
-  purchase_pending: { tone: 'neutral', icon: Hourglass },
+  purchase_cancelled: { tone: 'warning', icon: Info },
+  purchase_pending: { tone: 'warning', icon: Hourglass },
   purchase_failed: { tone: 'error', icon: CircleAlert },
   nothing_to_restore: { tone: 'warning', icon: Info },
   unknown: { tone: 'error', icon: CircleAlert },

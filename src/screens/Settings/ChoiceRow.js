@@ -64,7 +64,7 @@ export function ChoiceRow({ name, icon, options }) {
             </Group>
           </View>
           <Button
-            variant="text"
+            variant="secondary"
             label={t('common.cancel')}
             onPress={closeDialog}
           />

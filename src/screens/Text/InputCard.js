@@ -77,7 +77,7 @@ export function InputCard({ draft, inputRef, detectedLang }) {
           {t('text.tooLong', { count: excessCount })}
         </Text>
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.actions]}>
         {text !== '' && (
           <IconButton
             variant="outlined"
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
   language: { maxWidth: '45%' },
   fullWidth: { width: '100%' },
   input: { minHeight: 78, maxHeight: 182 },
+  actions: { marginTop: spacing.xs },
   counter: { flexGrow: 1, textAlign: 'right' },
   switchLabel: { flex: 1, textAlign: 'right' },
 });
