@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components/common';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme/tokens';
+import { MIN_HEIGHT_FOR_ILLUSTRATION } from './OnboardingStep';
 
 const GREETINGS = [
   'Hallo',
@@ -17,6 +19,7 @@ const GREETINGS = [
 /** An illustration. Its words are the same in every interface language. */
 export function GreetingBubbles() {
   const styles = useStyles(createStyles);
+  const isShort = useIsShort(MIN_HEIGHT_FOR_ILLUSTRATION);
   return (
     <View style={styles.container}>
       <Card style={styles.incomingBubble}>
@@ -27,20 +30,26 @@ export function GreetingBubbles() {
           Merhaba!
         </Text>
       </View>
-      <View style={styles.greetings}>
-        {GREETINGS.map(greeting => (
-          <Card key={greeting} style={styles.greeting}>
-            <Text variant="label">{greeting}</Text>
-          </Card>
-        ))}
-      </View>
+      {!isShort && (
+        <View style={styles.greetings}>
+          {GREETINGS.map(greeting => (
+            <Card key={greeting} style={styles.greeting}>
+              <Text variant="label">{greeting}</Text>
+            </Card>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const createStyles = colors =>
   StyleSheet.create({
-    container: { gap: spacing.md, padding: spacing.md },
+    container: {
+      gap: spacing.md,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
+    },
     incomingBubble: {
       alignSelf: 'flex-start',
       paddingHorizontal: 20,

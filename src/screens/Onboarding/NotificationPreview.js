@@ -12,10 +12,14 @@ const SAMPLE_KEY = 'notifications.messages.2';
 export function NotificationPreview() {
   return (
     <View style={styles.container}>
-      <IconBadge icon={Bell} size={88} isRound style={styles.bell} />
+      <NotificationBell size={88} />
       <NotificationStack />
     </View>
   );
+}
+
+export function NotificationBell({ size }) {
+  return <IconBadge icon={Bell} size={size} isRound style={styles.bell} />;
 }
 
 /** One of the daily notifications, on top of two more. */
@@ -43,8 +47,8 @@ export function NotificationStack() {
 }
 
 const styles = StyleSheet.create({
-  container: { padding: spacing.md },
-  bell: { alignSelf: 'center', marginBottom: spacing.xl },
+  container: { gap: spacing.xl, padding: spacing.md },
+  bell: { alignSelf: 'center' },
   notification: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
   header: {

@@ -6,7 +6,11 @@ import { NotificationsDeniedBanner } from '../../components/NotificationsDeniedB
 import { useServices } from '../../context/ServicesContext';
 import { useIsShort } from '../../hooks/useIsShort';
 import { usePermission } from '../../hooks/usePermission';
-import { NotificationPreview, NotificationStack } from './NotificationPreview';
+import {
+  NotificationBell,
+  NotificationPreview,
+  NotificationStack,
+} from './NotificationPreview';
 import { MIN_HEIGHT_FOR_ILLUSTRATION, OnboardingStep } from './OnboardingStep';
 
 export function NotificationsStepScreen() {
@@ -31,7 +35,9 @@ export function NotificationsStepScreen() {
   return (
     <OnboardingStep
       stepNumber={2}
-      illustration={<NotificationPreview />}
+      illustration={
+        isShort ? <NotificationBell size={64} /> : <NotificationPreview />
+      }
       title={t('notifications.onboarding.title')}
       titleAccent={t('notifications.onboarding.titleAccent')}
       message={t('notifications.onboarding.message')}

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, Text } from '../../components/common';
-import { useIsShort } from '../../hooks/useIsShort';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme/tokens';
 
 const STEP_NUMBERS = [1, 2];
-// A shorter screen needs all of its height for the controls.
+// A shorter screen has space for only a part of the illustration.
 export const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 /** The layout of an onboarding step. `titleAccent` ends the title in the primary colour. */
@@ -22,7 +22,7 @@ export function OnboardingStep({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isShort = useIsShort(MIN_HEIGHT_FOR_ILLUSTRATION);
+  const hasLargeText = useHasLargeText();
   return (
     <Screen
       footer={
@@ -47,7 +47,7 @@ export function OnboardingStep({
       }
     >
       <View aria-hidden style={styles.illustration}>
-        {!isShort && illustration}
+        {!hasLargeText && illustration}
       </View>
       <Text role="heading" variant="display">
         {title}{' '}
