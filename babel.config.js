@@ -1,3 +1,5 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 /** Replaces `process.env.NAME` for each name in `values`. No other variable of the build machine reaches a bundle. */
 function inlineEnvironment({ types }, values) {
   return {
@@ -25,7 +27,13 @@ module.exports = api => {
   // expo-modules-core expects EXPO_OS, which Expo's own Babel preset would define.
   const platform = api.caller(caller => caller?.platform);
   return {
-    presets: ['module:@react-native/babel-preset'],
+    // Given the runtime's version, Babel imports its newer helpers instead of copying them into each module.
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        { enableBabelRuntime: runtimeVersion },
+      ],
+    ],
     plugins: [
       [inlineEnvironment, { EXPO_OS: platform, LISAN_API_URL: apiUrl }],
       'react-native-worklets/plugin',
